@@ -25,7 +25,10 @@ const VARIANT_NAMES = [
   ['zh-Hant', 'Chinese (Traditional)', '繁體中文'],
 ] as const;
 
-const baseLanguages = ISO6391.getAllCodes().map((code): Language => ({
+/** Subtitle sources list Bokmål (`nb`) as Norwegian (`no`), so `nb` is only an alias. */
+const baseCodes = ISO6391.getAllCodes().filter(code => code !== 'nb');
+
+const baseLanguages = baseCodes.map((code): Language => ({
   tag: code,
   language: code,
   englishName: ISO6391.getName(code),
