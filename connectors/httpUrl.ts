@@ -54,3 +54,12 @@ export function parseHttpUrl(text: string): HttpUrl | undefined {
     isLoopback: LOOPBACK_HOSTNAME.test(hostname),
   };
 }
+
+/** Like `decodeURIComponent`, but returns `text` unchanged when it has a malformed escape. */
+export function decodeUrlComponent(text: string): string {
+  try {
+    return decodeURIComponent(text);
+  } catch {
+    return text;
+  }
+}

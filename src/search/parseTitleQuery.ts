@@ -1,3 +1,4 @@
+import {findImdbId} from './imdbId';
 import {
   isReleaseName,
   parseReleaseName,
@@ -18,7 +19,6 @@ export interface TitleQuery extends ParsedReleaseName {
 
 export type TitleQueryError = 'too_short' | 'too_long';
 
-const IMDB_ID = /\btt\d{7,10}\b/i;
 /** Invisible marks that surround text copied from a right-to-left interface. */
 const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 
@@ -32,7 +32,7 @@ export function parseTitleQuery(input: string): TitleQuery {
   const parsed = isReleaseName(cleanText)
     ? parseReleaseName(cleanText)
     : parseTypedTitle(cleanText);
-  const imdbId = IMDB_ID.exec(cleanText)?.[0].toLowerCase();
+  const imdbId = findImdbId(cleanText);
   return imdbId ? {...parsed, text, title: imdbId, imdbId} : {...parsed, text};
 }
 
