@@ -26,9 +26,11 @@ const nameIndex = new Fuse(CATALOG_TITLES, {
 
 function findMatches(query: string): CatalogTitle[] {
   const idMatch = findCatalogTitle(query);
-  return idMatch
-    ? [idMatch]
-    : nameIndex.search(normalizeText(query)).map(result => result.item);
+  if (idMatch) {
+    return [idMatch];
+  }
+  const text = normalizeText(query);
+  return text === '' ? [] : nameIndex.search(text).map(result => result.item);
 }
 
 export const titleSearchStandIn: TitleSearch = {

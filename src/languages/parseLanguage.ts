@@ -39,6 +39,8 @@ function findQualifiedLanguage(text: string): Language | undefined {
     languagesByCode.get(leadingCode.toLowerCase()) ??
     normalizeText(text)
       .split(' ')
+      // In a phrase, "Latin" names a region or a script.
+      .filter(word => word !== 'latin')
       .map(word => languagesByName.get(word))
       .find(language => language !== undefined)
   );
