@@ -1,0 +1,65 @@
+import {createWriteStream, existsSync} from 'node:fs';
+import * as fs from 'node:fs/promises';
+import {dirname, join} from 'node:path';
+import type {Readable} from 'node:stream';
+import {pipeline} from 'node:stream/promises';
+import axios from 'axios';
+import type {FileSystem} from '../../src/services/FileSystem';
+
+/** Returns a FileSystem whose paths are relative to `rootDirectory`. */
+export function createNodeFileSystem(rootDirectory: string): FileSystem {
+  const resolvePath = (path: string) => join(rootDirectory, path);
+
+  /** Creates the parent directories of `path` and returns its resolved form. */
+  async function prepareDestination(path: string): Promise<string> {
+    await fs.mkdir(dirname(resolvePath(path)), {recursive: true});
+    return resolvePath(path);
+  }
+
+  return {
+    readText: path => fs.readFile(resolvePath(path), 'utf8'),
+    async writeText(path, text) {
+      await fs.writeFile(await prepareDestination(path), text);
+    },
+    async readBytes(path, offset, length) {
+      const bytes = await fs.readFile(resolvePath(path));
+      return new Uint8Array(bytes.subarray(offset, offset + length));
+    },
+    writeBytes: (path, offset, bytes) =>
+      pipeline(
+        [bytes],
+        createWriteStream(resolvePath(path), {flags: 'r+', start: offset}),
+      ),
+    async moveFile(sourcePath, destinationPath) {
+      const destination = await prepareDestination(destinationPath);
+      await fs.rename(resolvePath(sourcePath), destination);
+    },
+    deletePath: path =>
+      fs.rm(resolvePath(path), {recursive: true, force: true}),
+    hasFile: async path => existsSync(resolvePath(path)),
+    getFileSize: async path => (await fs.stat(resolvePath(path))).size,
+    async getFreeBytes() {
+      await fs.mkdir(rootDirectory, {recursive: true});
+      const {bavail, bsize} = await fs.statfs(rootDirectory);
+      return bavail * bsize;
+    },
+    async downloadFile(url, path, {onProgress, signal}) {
+      const destination = await prepareDestination(path);
+      const {data, headers, status} = await axios.get<Readable>(url, {
+        responseType: 'stream',
+        headers: {'Accept-Encoding': 'identity'},
+        validateStatus: null,
+        signal,
+      });
+      const contentLength = headers['content-length'];
+      const totalBytes = contentLength ? Number(contentLength) : undefined;
+      let receivedBytes = 0;
+      data.on('data', (chunk: Buffer) => {
+        receivedBytes += chunk.length;
+        onProgress(receivedBytes, totalBytes);
+      });
+      await pipeline(data, createWriteStream(destination));
+      return {statusCode: status, totalBytes};
+    },
+  };
+}

@@ -1,0 +1,54 @@
+import type {InferenceSession} from 'onnxruntime-common';
+import type {FileSystem} from '../../services/FileSystem';
+import type {
+  InferenceRuntime,
+  RuntimeSession,
+} from '../../services/InferenceRuntime';
+import {MarianModel} from './MarianModel';
+import {MarianTokenizer} from './MarianTokenizer';
+import {ModelError} from './ModelError';
+import {
+  CONFIG_FILE,
+  DECODER_FILE,
+  ENCODER_FILE,
+  getModelDirectory,
+  modelConfigSchema,
+  TOKENIZER_FILE,
+} from './modelFiles';
+
+const SESSION_OPTIONS: InferenceSession.SessionOptions = {
+  // A memory pattern is cached per input shape, and the shapes change at every step.
+  enableMemPattern: false,
+};
+
+/** Loads the downloaded model `lang`. Rejects with ModelError. */
+export async function loadModel(
+  lang: string,
+  fileSystem: FileSystem,
+  runtime: InferenceRuntime,
+): Promise<MarianModel> {
+  const directory = getModelDirectory(lang);
+  const readFile = (name: string) =>
+    fileSystem.readText(`${directory}/${name}`);
+  const createSession = (name: string) =>
+    runtime.createSession(`${directory}/${name}`, SESSION_OPTIONS);
+
+  if (!(await fileSystem.hasFile(`${directory}/${CONFIG_FILE}`))) {
+    const message = `Model "${lang}" has no ${CONFIG_FILE}.`;
+    throw new ModelError('model_not_downloaded', message);
+  }
+
+  let decoder: RuntimeSession | undefined;
+  try {
+    const config = modelConfigSchema.parse(
+      JSON.parse(await readFile(CONFIG_FILE)),
+    );
+    const tokenizer = new MarianTokenizer(await readFile(TOKENIZER_FILE));
+    decoder = await createSession(DECODER_FILE);
+    const encoder = await createSession(ENCODER_FILE);
+    return new MarianModel({config, encoder, decoder}, tokenizer);
+  } catch (error) {
+    await decoder?.release();
+    throw new ModelError('load_failed', `Loading "${lang}" failed: ${error}`);
+  }
+}
