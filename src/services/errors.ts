@@ -27,6 +27,21 @@ export class ServiceError extends AppError<ServiceErrorCode> {
   }
 }
 
+export class StorageError extends AppError<'write_failed'> {
+  constructor(target: string, cause: unknown) {
+    super(
+      'write_failed',
+      `Write to "${target}" failed: ${String(cause)}`,
+      'Couldn’t save the change. Free up some storage and try again.',
+    );
+  }
+}
+
+/** Handles the failure of a step whose result the viewer does not depend on. */
+export function logNonFatalError(error: unknown): void {
+  console.warn(error);
+}
+
 /** Returns the display text of an AppError, or `fallbackMessage` for any other error. */
 export function getUserMessage(
   error: unknown,

@@ -39,6 +39,7 @@ export const subtitleFileSchema = z.object({
   origin: z.enum(['downloaded', 'translated']),
   parentFileId: z.string().optional(),
   createdAt: z.iso.datetime(),
+  posterUrl: z.string().nullish(),
 });
 
 export type SubtitleFile = z.infer<typeof subtitleFileSchema>;
