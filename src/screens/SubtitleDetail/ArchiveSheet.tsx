@@ -1,0 +1,42 @@
+import {FlatList} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Sheet} from '../../components/Sheet';
+import {Touchable} from '../../components/Touchable';
+import type {ArchiveEntry} from '../../services/Device';
+import {commonStyles} from '../../styles/commonStyles';
+import {formatBytes, formatCount} from '../../text/format';
+
+interface ArchiveSheetProps {
+  entries: readonly ArchiveEntry[];
+  onChoose(entryPath: string): void;
+  onClose(): void;
+}
+
+export function ArchiveSheet({entries, onChoose, onClose}: ArchiveSheetProps) {
+  function renderEntry({item: {path, sizeBytes}}: {item: ArchiveEntry}) {
+    return (
+      <Touchable
+        label={path}
+        onPress={() => onChoose(path)}
+        style={[commonStyles.card, commonStyles.row]}>
+        <AppText variant="label" style={commonStyles.fill}>
+          {path}
+        </AppText>
+        <AppText tone="secondary">{formatBytes(sizeBytes)}</AppText>
+      </Touchable>
+    );
+  }
+
+  return (
+    <Sheet title="Choose a file" onClose={onClose}>
+      <AppText tone="secondary">
+        This archive holds {formatCount(entries.length, 'subtitle')}.
+      </AppText>
+      <FlatList
+        data={entries}
+        renderItem={renderEntry}
+        contentContainerStyle={commonStyles.stack}
+      />
+    </Sheet>
+  );
+}
