@@ -1,0 +1,11 @@
+import type {ReactElement} from 'react';
+import {createRoot} from 'react-dom/client';
+import './page.css';
+
+export function mountApp(app: ReactElement): void {
+  const container = document.getElementById('root');
+  if (!container) {
+    throw new Error('The page has no element with id "root".');
+  }
+  createRoot(container).render(app);
+}
