@@ -4,7 +4,6 @@ import {DecoderState} from './DecoderState';
 import type {ModelConfig} from './modelFiles';
 import {createIntegerMatrix, getTensor} from './tensors';
 
-/** A row that exceeds this ratio of its source length, plus the allowance, is looping. */
 const MAX_LENGTH_RATIO = 2;
 const LENGTH_ALLOWANCE = 10;
 
@@ -22,6 +21,11 @@ export interface BatchRow {
 
 interface ActiveRow extends BatchRow {
   outputIds: number[];
+}
+
+/** Returns the token count beyond which an output is taken to be looping. */
+export function getMaxOutputLength(sourceLength: number): number {
+  return sourceLength * MAX_LENGTH_RATIO + LENGTH_ALLOWANCE;
 }
 
 async function encodeRows(
@@ -46,7 +50,7 @@ async function encodeRows(
 
 /** Appends `tokenId` to the row or finishes it. Returns whether it is still active. */
 function advanceRow(row: ActiveRow, tokenId: number, eosId: number): boolean {
-  const maxLength = row.sourceIds.length * MAX_LENGTH_RATIO + LENGTH_ALLOWANCE;
+  const maxLength = getMaxOutputLength(row.sourceIds.length);
   if (tokenId === eosId || row.outputIds.length === maxLength) {
     row.onFinish(row.outputIds, tokenId !== eosId);
     return false;

@@ -1,0 +1,43 @@
+import fc from 'fast-check';
+import {expect, test} from 'vitest';
+import {
+  MAX_BATCH_LENGTH,
+  MAX_BATCH_ROWS,
+  planBatches,
+} from '../../src/translation/engine/planBatches';
+
+const lengthLists = fc.array(fc.nat(320), {maxLength: 500, size: 'max'});
+const planLengths = lengths => planBatches(lengths, length => length);
+
+test('includes every item once', () => {
+  fc.assert(
+    fc.property(lengthLists, lengths => {
+      expect(planLengths(lengths).flat().sort()).toEqual(lengths.toSorted());
+    }),
+  );
+});
+
+test('keeps every batch within the limits', () => {
+  fc.assert(
+    fc.property(lengthLists, lengths => {
+      const oversizedBatches = planLengths(lengths).filter(
+        batch =>
+          batch.length > MAX_BATCH_ROWS ||
+          batch.length * Math.max(...batch) > MAX_BATCH_LENGTH,
+      );
+      expect(oversizedBatches).toEqual([]);
+    }),
+  );
+});
+
+test('alternates short and long batches', () => {
+  const [first, second, third, fourth] = [1, 2, 3, 4].map(
+    offset => MAX_BATCH_LENGTH + offset,
+  );
+  expect(planLengths([third, first, fourth, second])).toEqual([
+    [first],
+    [fourth],
+    [second],
+    [third],
+  ]);
+});
