@@ -14,7 +14,7 @@ const USER_MESSAGES = {
   subtitles_unsupported: 'This add-on doesn’t offer subtitles.',
 };
 
-export type ConnectionErrorCode = keyof typeof USER_MESSAGES;
+type ConnectionErrorCode = keyof typeof USER_MESSAGES;
 
 /** An address that cannot be saved as a connection. `message` must not contain the address. */
 export class ConnectionError extends AppError<ConnectionErrorCode> {

@@ -40,7 +40,7 @@ const FORCED_TOKEN = /(?<!\bnon? )\bforced\b/i;
 
 /** Returns every text that may name the release, most reliable first. */
 function listNames(entry: SubtitleEntry, fileUrl: string): string[] {
-  const urlFileName = parseHttpUrl(fileUrl)?.path.split('/').at(-1) ?? '';
+  const urlFileName = parseHttpUrl(fileUrl)?.path.split('/').pop() ?? '';
   return [
     entry.movieReleaseName,
     entry.releaseName,

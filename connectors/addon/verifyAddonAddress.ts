@@ -1,26 +1,10 @@
-import {runWithTimeout} from '../../src/services/abort';
 import type {VerifiedConnection} from '../../src/services/Connections';
-import {ServiceError} from '../../src/services/errors';
 import {parseAddress} from '../address';
-import {ConnectionError, type ConnectionErrorCode} from '../ConnectionError';
-import {HttpStatusError} from '../http';
+import {ConnectionError} from '../ConnectionError';
+import {runVerificationRequest} from '../runVerificationRequest';
 import {fetchManifest, type Manifest} from './manifest';
 
 type AddonRole = 'titles' | 'subtitles';
-
-const ERROR_CODES_BY_STATUS: Record<number, ConnectionErrorCode> = {
-  401: 'access_denied',
-  403: 'access_denied',
-  404: 'invalid_manifest',
-};
-
-function toConnectionError(error: ServiceError): ConnectionError {
-  const code =
-    error instanceof HttpStatusError
-      ? ERROR_CODES_BY_STATUS[error.statusCode]
-      : undefined;
-  return new ConnectionError(code ?? 'unreachable', error.message);
-}
 
 function validateManifest(
   manifest: Manifest | undefined,
@@ -59,12 +43,10 @@ export async function verifyAddonAddress(
   signal?: AbortSignal,
 ): Promise<VerifiedConnection> {
   const connection = parseAddress(enteredAddress);
-  const manifest = await runWithTimeout(
+  const manifest = await runVerificationRequest(
     requestSignal => fetchManifest(connection.address, requestSignal),
     signal,
-  ).catch((error: unknown) => {
-    throw error instanceof ServiceError ? toConnectionError(error) : error;
-  });
+  );
   validateManifest(manifest, role);
   return connection;
 }

@@ -1,6 +1,6 @@
 import {TEMP_DIRECTORY, type FileSystem} from '../../src/services/FileSystem';
-import {AppError} from '../../src/services/errors';
 import type {ModelCatalog, ModelStore} from '../../src/services/ModelStore';
+import {ModelError} from '../../src/translation/engine/ModelError';
 import {scenarioStore} from './scenario';
 import {waitForDelay} from './waitForDelay';
 
@@ -16,10 +16,9 @@ async function simulateStep(step: number, signal?: AbortSignal): Promise<void> {
   const isInterrupted =
     modelDownload === 'interrupt' && step >= INTERRUPTED_STEP;
   if (isInterrupted || network === 'offline') {
-    throw new AppError(
+    throw new ModelError(
       'download_interrupted',
       `Simulated interruption at step ${step} of ${STEP_COUNT}.`,
-      'The download was interrupted. Check your connection and try again.',
     );
   }
 }
