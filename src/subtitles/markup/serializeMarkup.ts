@@ -1,0 +1,87 @@
+import type {TextDirection} from '../../types/language';
+import type {SubtitleFormat} from '../../types/subtitle';
+import {isSubStation, type SubtitleDocument} from '../document';
+import {escapeEntities} from './entities';
+import type {MarkupLine, Tag} from './markupLine';
+import {isClosingTag} from './tags';
+
+const RIGHT_TO_LEFT_MARK = '\u200f';
+export const RIGHT_TO_LEFT_EMBEDDING = '\u202b';
+const POP_DIRECTIONAL_FORMATTING = '\u202c';
+
+const VTT_ESCAPES: Record<string, string> = {
+  '&': '&amp;',
+  '<': '&lt;',
+  '>': '&gt;',
+};
+
+/** Players share no escape for these characters, so similar characters replace them. */
+const SUBSTITUTES: Record<string, string> = {
+  '<': '‹',
+  '>': '›',
+  '{': '(',
+  '}': ')',
+  '\\': '/',
+};
+
+/** The first alternative has no substitute, which keeps the speaker mark of closed captions. */
+const RESERVED_CHARACTER = /^>{2,}|[<>{}\\]/g;
+
+function escapeText(text: string, format: SubtitleFormat): string {
+  let escapedText = text;
+  if (format === 'vtt') {
+    escapedText = text.replace(/[&<>]/g, match => VTT_ESCAPES[match] ?? match);
+  } else if (format === 'srt') {
+    escapedText = escapeEntities(text);
+  }
+  return escapedText.replace(
+    RESERVED_CHARACTER,
+    match => SUBSTITUTES[match] ?? match,
+  );
+}
+
+/**
+ * Wraps the text in direction marks. libass reorders each run between two tags
+ * separately, so tags inside the text move to the edges of the line.
+ */
+function embedRightToLeft(line: MarkupLine): MarkupLine {
+  const text =
+    RIGHT_TO_LEFT_MARK +
+    RIGHT_TO_LEFT_EMBEDDING +
+    line.text +
+    POP_DIRECTIONAL_FORMATTING;
+  const leadingTags: Tag[] = [];
+  const trailingTags: Tag[] = [];
+  for (const {source, offset} of line.tags) {
+    if (offset === line.text.length || (offset > 0 && isClosingTag(source))) {
+      trailingTags.push({source, offset: text.length});
+    } else {
+      leadingTags.push({source, offset: 0});
+    }
+  }
+  return {text, tags: [...leadingTags, ...trailingTags]};
+}
+
+/** Returns the markup of one line. Its text can form neither a tag nor a timing line. */
+export function serializeLine(
+  line: MarkupLine,
+  format: SubtitleFormat,
+  direction: TextDirection,
+): string {
+  const {text, tags} = direction === 'rtl' ? embedRightToLeft(line) : line;
+  let markup = '';
+  let textOffset = 0;
+  for (const {source, offset} of tags) {
+    markup += escapeText(text.slice(textOffset, offset), format) + source;
+    textOffset = offset;
+  }
+  return markup + escapeText(text.slice(textOffset), format);
+}
+
+/** Returns the separator between the lines of a cue in `document`. */
+export function detectLineBreak({format, source}: SubtitleDocument): string {
+  if (isSubStation(format)) {
+    return '\\N';
+  }
+  return /\r?\n/.exec(source)?.[0] ?? '\r';
+}
