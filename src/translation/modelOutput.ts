@@ -1,0 +1,51 @@
+import {removeControlCharacters} from '../subtitles/markup/parseMarkup';
+import {measureWidth} from './textBreaks';
+
+const MAX_WIDTH_RATIO = 3;
+const WIDTH_ALLOWANCE = 30;
+
+/** A translation may repeat a phrase this many more times than its source does. */
+const REPEAT_ALLOWANCE = 2;
+
+/** A phrase of this length is never legitimately repeated more than once in addition. */
+const LONG_PHRASE_LENGTH = 10;
+
+/** Three or more consecutive occurrences of a phrase. Digits repeat in ordinary numbers. */
+const REPEATED_PHRASE = /(\D.{0,59}?)\1{2,}/g;
+
+const LONE_SURROGATE = /\p{Cs}/gu;
+
+/** Returns the highest count of consecutive occurrences of a phrase. A long phrase counts one more. */
+function countRepeats(text: string): number {
+  const words = `${text} `.toLowerCase().replace(/[\s,.!?，、。]+/g, ' ');
+  const counts = [...words.matchAll(REPEATED_PHRASE)].map(
+    ([run, phrase = run]) =>
+      run.length / phrase.length + Number(phrase.length >= LONG_PHRASE_LENGTH),
+  );
+  return Math.max(1, ...counts);
+}
+
+function isLooping(text: string, source: string): boolean {
+  const excessCount = countRepeats(text) - REPEAT_ALLOWANCE;
+  return excessCount > 1 && excessCount > countRepeats(source);
+}
+
+/**
+ * Returns `output`, the model's translation of `source`, as one line of plain
+ * text. Returns undefined when it is empty, implausibly long or looping.
+ */
+export function cleanModelOutput(
+  output: string,
+  source: string,
+): string | undefined {
+  const text = removeControlCharacters(output)
+    .replace(LONE_SURROGATE, '')
+    .replace(/[^\S\xa0\u202f]\s*/g, ' ')
+    .trim();
+  const maxWidth = measureWidth(source) * MAX_WIDTH_RATIO + WIDTH_ALLOWANCE;
+  const isUsable =
+    /[\p{L}\p{N}]/u.test(text) &&
+    measureWidth(text) <= maxWidth &&
+    !isLooping(text, source);
+  return isUsable ? text : undefined;
+}

@@ -1,0 +1,77 @@
+import type {LanguageTag} from '../types/language';
+import {LEADING_ELLIPSIS, TRAILING_ELLIPSIS} from './punctuation';
+import type {Segment} from './segments';
+import type {Sentence} from './sentences';
+import {
+  getWordSeparator,
+  measureWidth,
+  partitionWords,
+  splitWords,
+} from './textBreaks';
+
+/** How far a cue boundary may move to reach the end of a clause, as a share of the mean part. */
+const CLAUSE_TOLERANCE_SHARE = 0.3;
+
+/** Separates each fragment from the ellipses that link it to its neighbours. */
+function splitEllipses({fragments}: Sentence) {
+  return fragments.map(({segment, cue}, index) => {
+    const prefix = LEADING_ELLIPSIS.exec(segment.text)?.[0] ?? '';
+    const remainder = segment.text.slice(prefix.length);
+    const isLast = index === fragments.length - 1;
+    const body = isLast ? remainder : remainder.replace(TRAILING_ELLIPSIS, '');
+    return {segment, cue, prefix, body, suffix: remainder.slice(body.length)};
+  });
+}
+
+function isUppercase({fragments}: Sentence): boolean {
+  const text = fragments.map(({segment}) => segment.text).join(' ');
+  return !/[\p{Ll}\p{Lo}]/u.test(text) && /\p{Lu}{2}/u.test(text);
+}
+
+function toSentenceCase(text: string, language: LanguageTag): string {
+  const sentence = text
+    .toLocaleLowerCase(language)
+    .replace(/\p{Ll}/u, letter => letter.toLocaleUpperCase(language));
+  return language === 'en' ? sentence.replace(/\bi\b/g, 'I') : sentence;
+}
+
+/** Returns `sentence` as the model receives it: on one line and not in capitals. */
+export function joinSentence(
+  sentence: Sentence,
+  language: LanguageTag,
+): string {
+  const text = splitEllipses(sentence)
+    .reduce((joined, {body}) => joined + getWordSeparator(joined) + body, '')
+    .replace(/\s+/g, ' ');
+  return isUppercase(sentence) ? toSentenceCase(text, language) : text;
+}
+
+/** Distributes `translation` over the segments of `sentence`, in proportion to their widths. */
+export function distributeTranslation(
+  sentence: Sentence,
+  translation: string,
+  language: LanguageTag,
+): [Segment, string][] {
+  const fragments = splitEllipses(sentence);
+  const text = isUppercase(sentence)
+    ? translation.toLocaleUpperCase(language)
+    : translation;
+  const parts = partitionWords(
+    splitWords(text),
+    fragments.map(({body}) => measureWidth(body)),
+    (measureWidth(text) / fragments.length) * CLAUSE_TOLERANCE_SHARE,
+  );
+
+  // With fewer parts than fragments, a part stays on screen for consecutive cues.
+  const getPartIndex = (fragmentIndex: number) =>
+    Math.floor((fragmentIndex * parts.length) / fragments.length);
+
+  return fragments.map(({segment, cue, prefix, suffix}, index) => {
+    const isRepeatedInCue =
+      cue === fragments[index - 1]?.cue &&
+      getPartIndex(index) === getPartIndex(index - 1);
+    const part = isRepeatedInCue ? '' : (parts[getPartIndex(index)] ?? '');
+    const body = suffix ? part.replace(/,? *$/, '') : part.trimEnd();
+    return [segment, prefix + body + suffix];
+  });
+}
