@@ -31,7 +31,6 @@ ARCHITECTURE_OPTIONS = {
 
 # Matches `token: id`, and the explicit-key form `? token` followed by `: id`.
 VOCABULARY_ENTRY = re.compile(r"^(?:\? (.+)\n|(.+)): (\d+)$", re.MULTILINE)
-YAML_ESCAPE = re.compile(r"\\(?:(x\w{2}|u\w{4}|U\w{8})|(.))")
 
 
 @dataclass(frozen=True)
@@ -85,7 +84,7 @@ def validate_options(options: dict) -> None:
 
 
 def parse_vocabulary(text: str, token_count: int) -> list[str]:
-    """A YAML parser is unsuitable: it reads tokens such as `no` as booleans."""
+    """Keeps unquoted keys verbatim, since YAML reads tokens such as `no` as booleans."""
     tokens_by_id = {
         int(token_id): unquote_token(explicit_key or key)
         for explicit_key, key, token_id in VOCABULARY_ENTRY.findall(text)
@@ -96,16 +95,7 @@ def parse_vocabulary(text: str, token_count: int) -> list[str]:
 
 
 def unquote_token(key: str) -> str:
-    if key.startswith("'"):
-        return key[1:-1].replace("''", "'")
-    if key.startswith('"'):
-        return YAML_ESCAPE.sub(decode_escape, key[1:-1])
-    return key
-
-
-def decode_escape(match: re.Match) -> str:
-    code_point, character = match.groups()
-    return chr(int(code_point[1:], 16)) if code_point else character
+    return yaml.safe_load(key) if key.startswith(("'", '"')) else key
 
 
 def get_position_frequencies(model_size: int) -> np.ndarray:

@@ -21,7 +21,8 @@ REPLACEMENTS = {
     "〉": ">",
     "【": "[",
     "】": "]",
-    r"[\p{Cc}\p{Cf}]": " ",
+    # Control characters, zero-width characters and direction marks.
+    "[\x00-\x1f\x7f-\x9f\xad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u206f\ufeff]": " ",
 }
 
 METASPACE = {"type": "Metaspace", "replacement": "▁", "prepend_scheme": "always"}

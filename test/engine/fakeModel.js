@@ -11,24 +11,10 @@ const TOKENS = [
 const EOS_ID = TOKENS.indexOf('</s>');
 const PAD_ID = TOKENS.indexOf('<pad>');
 const LOOP_ID = TOKENS.indexOf('▁loop');
-const METASPACE = {
-  type: 'Metaspace',
-  replacement: '▁',
-  prepend_scheme: 'always',
-};
 
 const TOKENIZER_DEFINITION = {
-  added_tokens: [],
-  normalizer: null,
-  pre_tokenizer: METASPACE,
-  model: {type: 'Unigram', unk_id: 1, vocab: TOKENS.map(token => [token, -1])},
-  post_processor: {
-    type: 'TemplateProcessing',
-    single: [{Sequence: {id: 'A'}}, {SpecialToken: {id: '</s>'}}],
-    pair: [],
-    special_tokens: {'</s>': {id: '</s>', ids: [EOS_ID], tokens: ['</s>']}},
-  },
-  decoder: METASPACE,
+  normalizer: {normalizers: []},
+  model: {unk_id: 1, vocab: TOKENS.map(token => [token, -1])},
 };
 
 /** The content of a fake decoder file selects one of these functions. */

@@ -1,5 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {join} from 'node:path';
+import {Tokenizer} from '@huggingface/tokenizers';
 import {afterAll, beforeAll, describe, expect, test} from 'vitest';
 import {
   getCacheDirectory,
@@ -19,6 +20,8 @@ const EXAMPLES = [
   ],
   ['The doctor wants a red car.', /veut une voiture rouge\.$/],
 ];
+
+const EOS_ID = 0;
 
 const modelsAddress = process.env.CUELIGHT_MODELS_URL;
 let translator;
@@ -69,6 +72,7 @@ test('translates a sentence that spans two cues and keeps their timings', async 
 });
 
 describe('the exported tokenizer', () => {
+  let definition;
   let tokenizer;
 
   beforeAll(async () => {
@@ -76,7 +80,16 @@ describe('the exported tokenizer', () => {
       getCacheDirectory(modelsAddress),
       'models/en-fr/tokenizer.json',
     );
-    tokenizer = new MarianTokenizer(await readFile(path, 'utf8'));
+    definition = JSON.parse(await readFile(path, 'utf8'));
+    tokenizer = new MarianTokenizer(definition, EOS_ID);
+  });
+
+  test.each([
+    'Our neighbour is looking for an old map behind the station.',
+    'Unheard-of words, 1984 and 日本語 🙂 too!',
+  ])('encodes "%s" as the reference library does', text => {
+    const expected = new Tokenizer(definition, {}).encode(text).ids;
+    expect(tokenizer.encodeText(text)).toEqual(expected);
   });
 
   test.each([

@@ -28,8 +28,8 @@ export async function loadModel(
   runtime: InferenceRuntime,
 ): Promise<MarianModel> {
   const directory = getModelDirectory(lang);
-  const readFile = (name: string) =>
-    fileSystem.readText(`${directory}/${name}`);
+  const readJson = async (name: string) =>
+    JSON.parse(await fileSystem.readText(`${directory}/${name}`));
   const createSession = (name: string) =>
     runtime.createSession(`${directory}/${name}`, SESSION_OPTIONS);
 
@@ -40,10 +40,11 @@ export async function loadModel(
 
   let decoder: RuntimeSession | undefined;
   try {
-    const config = modelConfigSchema.parse(
-      JSON.parse(await readFile(CONFIG_FILE)),
+    const config = modelConfigSchema.parse(await readJson(CONFIG_FILE));
+    const tokenizer = new MarianTokenizer(
+      await readJson(TOKENIZER_FILE),
+      config.eos_token_id,
     );
-    const tokenizer = new MarianTokenizer(await readFile(TOKENIZER_FILE));
     decoder = await createSession(DECODER_FILE);
     const encoder = await createSession(ENCODER_FILE);
     return new MarianModel({config, encoder, decoder}, tokenizer);
