@@ -11,12 +11,22 @@ import {serializeSubtitle} from '../../src/subtitles/document';
 import {decodeText} from '../../src/subtitles/encoding/decodeText';
 import {parseSubtitle} from '../../src/subtitles/parseSubtitle';
 import {buildPreview, getPreviewText} from '../../src/subtitles/preview';
+import {MarianTokenizer} from '../../src/translation/engine/MarianTokenizer';
 import {translateDocument} from '../../src/translation/translateDocument';
 
 const HEBREW_TEXT = 'איפה היית כל הלילה?';
 
 function createSrt(text) {
   return `1\n00:00:01,000 --> 00:00:02,500\n${text}\n`;
+}
+
+function createTokenizer() {
+  const tokens = ['</s>', '<unk>', '▁Un', '▁caf', 'é', '.'];
+  const definition = {
+    normalizer: {normalizers: [{type: 'NFKC'}]},
+    model: {unk_id: 1, vocab: tokens.map(token => [token, -1])},
+  };
+  return new MarianTokenizer(definition, tokens.indexOf('</s>'));
 }
 
 const encodingScenarios = [
@@ -82,6 +92,16 @@ export const SCENARIOS = [
       return serializeSubtitle(translated);
     },
     expected: `\uFEFF${createSrt('- Prêt ?\n- Pas encore.')}`,
+  },
+  {
+    name: 'normalises and tokenizes text',
+    getActual: () => createTokenizer().encodeText('Un cafe\u0301…'),
+    expected: [2, 3, 4, 5, 5, 5, 0],
+  },
+  {
+    name: 'decodes token ids',
+    getActual: () => createTokenizer().decodeIds([2, 3, 4, 5]),
+    expected: 'Un café.',
   },
   {
     name: 'parses language codes and names',

@@ -1,4 +1,4 @@
-import {readdirSync, readFileSync} from 'node:fs';
+import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import {expect, test} from 'vitest';
 import {name as appName} from '../../app.json';
 import {dependencies} from '../../package.json';
@@ -29,6 +29,12 @@ test.each([
   'ios/Cuelight/AppDelegate.swift',
 ])('%s starts the registered component', path => {
   expect(readText(path)).toContain(`"${appName}"`);
+});
+
+test('the entry file of iOS debug builds exists', () => {
+  const project = readText('ios/Cuelight.xcodeproj/project.pbxproj');
+  const [, entryPath] = project.match(/ENTRY_FILE = (.+);/);
+  expect(existsSync(entryPath)).toBe(true);
 });
 
 test.each(FONT_FILES)('iOS registers the font %s', fileName => {
