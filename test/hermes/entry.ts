@@ -1,5 +1,5 @@
 // Runs on Hermes, and prints the outcome of each scenario as one JSON object.
-import 'abort-controller/polyfill'; // The implementation that React Native installs.
+import './polyfills';
 import {SCENARIOS} from './scenarios';
 
 async function runScenarios() {
