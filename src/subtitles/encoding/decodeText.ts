@@ -37,6 +37,12 @@ function isMostlyWellFormed(utf8Text: string): boolean {
   return validCount > 2 * invalidCount;
 }
 
+function removeUtf8ByteOrderMarks(bytes: Uint8Array): Uint8Array {
+  return isomorphicEncode(
+    isomorphicDecode(bytes).replaceAll('\xef\xbb\xbf', ''),
+  );
+}
+
 /** Collects the non-ASCII words of the lines that are not UTF-8. */
 function sampleLegacyWords(bytes: Uint8Array, utf8Lines: string[]): Uint8Array {
   const words = splitLines(isomorphicDecode(bytes))
@@ -86,6 +92,6 @@ export function decodeText(bytes: Uint8Array, language: LanguageTag): string {
   try {
     return new TextDecoder('utf-8', {fatal: true}).decode(bytes);
   } catch {
-    return decodeMixedText(bytes, language);
+    return decodeMixedText(removeUtf8ByteOrderMarks(bytes), language);
   }
 }

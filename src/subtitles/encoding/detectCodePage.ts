@@ -18,7 +18,8 @@ const COSTS = {
   uppercaseAfterLowercase: 6,
   consecutiveAccents: 2,
   mixedScripts: 5,
-  encodingOfOtherLanguage: 8,
+  unexpectedDefaultCodePage: 4,
+  unexpectedCodePage: 8,
 };
 
 /** The least frequent letter of an alphabet costs this much more than the most frequent. */
@@ -62,13 +63,19 @@ function calculateScriptCost(character: string, neighbors: string): number {
   return ASCII_LETTER.test(neighbors) ? COSTS.mixedScripts : 0;
 }
 
+/** ISO-8859-7 has an apostrophe where Windows-1253 has `Ά`, which starts a word. */
+function calculatePunctuationCost(previous: string, character: string): number {
+  const isLeadingApostrophe = character === '’' && previous.trim() === '';
+  return isLeadingApostrophe ? COSTS.unlistedLetter : COSTS.punctuation;
+}
+
 /** Scores how improbable the non-ASCII characters of `text` are in `alphabet`. */
 export function calculateTextCost(text: string, {letters}: Alphabet): number {
   let cost = 0;
   for (const {0: character, index} of text.matchAll(NON_ASCII)) {
     const previous = text.charAt(index - 1);
     cost += PUNCTUATION.test(character)
-      ? COSTS.punctuation
+      ? calculatePunctuationCost(previous, character)
       : calculateFrequencyCost(character, letters) +
         calculateCaseCost(previous, character) +
         calculateScriptCost(character, previous + text.charAt(index + 1));
@@ -76,12 +83,18 @@ export function calculateTextCost(text: string, {letters}: Alphabet): number {
   return cost;
 }
 
-function listEncodings(tag: LanguageTag): string[] {
+function calculatePriorCost(encoding: string, tag: LanguageTag): number {
   const {language} = getLanguage(tag);
-  const encodings = ALPHABETS.filter(({languages}) =>
-    languages.includes(language),
-  ).flatMap(alphabet => alphabet.encodings);
-  return encodings.length > 0 ? encodings : [DEFAULT_CODE_PAGE];
+  const isExpected = ALPHABETS.some(
+    ({languages, encodings}) =>
+      languages.includes(language) && encodings.includes(encoding),
+  );
+  if (isExpected) {
+    return 0;
+  }
+  return encoding === DEFAULT_CODE_PAGE
+    ? COSTS.unexpectedDefaultCodePage
+    : COSTS.unexpectedCodePage;
 }
 
 /** Returns the code page that decodes `sample` to the most probable text in any language. */
@@ -89,14 +102,11 @@ export function detectCodePage(
   sample: Uint8Array,
   language: LanguageTag,
 ): CodePage {
-  const expectedEncodings = listEncodings(language);
   const candidates = ALPHABETS.flatMap(alphabet =>
     alphabet.encodings.map(encoding => {
-      const priorCost = expectedEncodings.includes(encoding)
-        ? 0
-        : COSTS.encodingOfOtherLanguage;
-      const text = decodeBytes(sample, encoding);
-      const cost = priorCost + calculateTextCost(text, alphabet);
+      const cost =
+        calculatePriorCost(encoding, language) +
+        calculateTextCost(decodeBytes(sample, encoding), alphabet);
       return {encoding, alphabet, cost};
     }),
   );

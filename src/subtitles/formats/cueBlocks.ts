@@ -1,4 +1,5 @@
 import type {DocumentCue} from '../document';
+import {findStandardHeader, type CueHeader} from './standardHeader';
 import {readTimestamp, TIMESTAMP, TIMESTAMP_GROUP_COUNT} from './timestamp';
 
 /** Pattern source of one line ending. CR CR LF results from converting a file to CR LF twice. */
@@ -24,31 +25,47 @@ export function createHeaderPattern(identifier: string): RegExp {
   );
 }
 
+function searchHeader(
+  source: string,
+  fromOffset: number,
+  headerPattern: RegExp,
+): CueHeader | undefined {
+  headerPattern.lastIndex = fromOffset;
+  const match = headerPattern.exec(source);
+  if (!match) {
+    return undefined;
+  }
+  return {
+    start: match.index,
+    end: headerPattern.lastIndex,
+    startMs: readTimestamp(match, 1),
+    endMs: readTimestamp(match, 1 + TIMESTAMP_GROUP_COUNT),
+  };
+}
+
 /**
- * Parses the block structure that SRT and VTT share. `extractText` receives
- * everything between two headers and returns the prefix that is cue text.
+ * Parses the block structure that SRT and VTT share. The text of a cue ends at
+ * the next header, or earlier at the first match of `textEndPattern`.
  */
 export function parseCueBlocks(
   source: string,
   headerPattern: RegExp,
-  extractText: (body: string) => string,
+  textEndPattern: RegExp | undefined,
 ): DocumentCue[] {
   const cues: DocumentCue[] = [];
-  headerPattern.lastIndex = 0;
-  let header = headerPattern.exec(source);
+  let header = searchHeader(source, 0, headerPattern);
   while (header) {
-    const textStart = headerPattern.lastIndex;
-    const nextHeader = headerPattern.exec(source);
-    const text = extractText(source.slice(textStart, nextHeader?.index));
-    cues.push({
-      index: cues.length,
-      startMs: readTimestamp(header, 1),
-      endMs: readTimestamp(header, 1 + TIMESTAMP_GROUP_COUNT),
-      text,
-      textStart,
-      textEnd: textStart + text.length,
-    });
-    header = nextHeader;
+    const {end: textStart, startMs, endMs} = header;
+    header =
+      findStandardHeader(source, textStart) ??
+      searchHeader(source, textStart, headerPattern);
+    const body = source.slice(textStart, header?.start);
+    const textEndMatch = textEndPattern?.exec(body);
+    const text = (
+      textEndMatch ? body.slice(0, textEndMatch.index) : body
+    ).trimEnd();
+    const textEnd = textStart + text.length;
+    cues.push({index: cues.length, startMs, endMs, text, textStart, textEnd});
   }
   return cues;
 }

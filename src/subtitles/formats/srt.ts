@@ -16,11 +16,13 @@ const HEADER = createHeaderPattern(`${CUE_NUMBER}|${IRREGULAR_CUE_NUMBER}`);
 
 /** A double-spaced file has a blank line after every line, including cue numbers. */
 const DOUBLE_SPACED_START = /^\s*\d+[ \t]*\r?\n[ \t]*\r?\n/;
-const DOUBLE_SPACED_HEADER = createHeaderPattern(String.raw`\d+\s*\n`);
+const DETACHED_CUE_NUMBER = /\n\r?\n\d+\s*$/;
 
 export function parseSrt(source: string): DocumentCue[] {
-  const header = DOUBLE_SPACED_START.test(source)
-    ? DOUBLE_SPACED_HEADER
-    : HEADER;
-  return parseCueBlocks(source, header, body => body.trimEnd());
+  const isDoubleSpaced = DOUBLE_SPACED_START.test(source);
+  return parseCueBlocks(
+    source,
+    HEADER,
+    isDoubleSpaced ? DETACHED_CUE_NUMBER : undefined,
+  );
 }

@@ -8,14 +8,18 @@ import {
 
 const HEADER = createHeaderPattern(`${AFTER_BLANK_LINE}.+${LINE_ENDING}`);
 
-/** A keyword after a blank line. The body of an empty cue starts with that blank line. */
-const METADATA_BLOCK =
-  /(?:(?:^|\n)[ \t\r]*\n|(?:^|\r)\r)(?:NOTE|STYLE|REGION)(?!\S)/;
+const METADATA_KEYWORDS = ['NOTE', 'STYLE', 'REGION'];
 
-function extractText(body: string): string {
-  return body.slice(0, METADATA_BLOCK.exec(body)?.index).trimEnd();
-}
+/** A keyword after a blank line. The body of an empty cue starts with that blank line. */
+const METADATA_BLOCK = new RegExp(
+  String.raw`(?:(?:^|\n)[ \t\r]*\n|(?:^|\r)\r)(?:${METADATA_KEYWORDS.join('|')})(?!\S)`,
+);
 
 export function parseVtt(source: string): DocumentCue[] {
-  return parseCueBlocks(source, HEADER, extractText);
+  const hasMetadata = METADATA_KEYWORDS.some(word => source.includes(word));
+  return parseCueBlocks(
+    source,
+    HEADER,
+    hasMetadata ? METADATA_BLOCK : undefined,
+  );
 }

@@ -4,15 +4,24 @@ import {decodeEntities} from './entities';
 import {trimLine, type MarkupLine} from './markupLine';
 import {getDrawingState} from './tags';
 
-// No tag pattern continues past its own opening character, so unclosed tags cost linear time.
 const LINE_BREAK = String.raw`[\r\n]+|\\N|< ?[bB][rR] ?/?>`;
-const RUBY_TEXT = '<rt>[^<\r\n]*</rt>';
-const ANY_HTML_TAG = String.raw`</?[a-zA-Z\d][^<>\r\n]*>`;
-const HTML_TAG_NAMES = 'i|b|u|s|c|p|em|strong|font|span|ruby|lang|v';
-const KNOWN_HTML_TAG = String.raw`< ?/? ?(?:${HTML_TAG_NAMES}|${HTML_TAG_NAMES.toUpperCase()}|Font)(?: ?|(?:\.| +[\w-]+ ?=)[^<>\r\n]*)>|<(?:v|lang|font) [^<>\r\n]*>|<\d+:[\d:.]+>`;
+const SOFT_LINE_BREAK = String.raw`\\n`;
+
+// No tag pattern continues past its own opening character, so unclosed tags cost linear time.
+const TAG_END = String.raw`[^<>\r\n]*>`;
+const ANY_HTML_TAG = String.raw`</?[a-zA-Z\d]${TAG_END}`;
+const RUBY_TEXT = String.raw`<rt>[^<\r\n]*</rt>`;
 const OVERRIDE_BLOCK = String.raw`\{(?:(?:\\|[a-zA-Z]:)[^{}\r\n]*|/?[ibu])\}`;
 const OVERRIDE_OR_COMMENT_BLOCK = String.raw`\{[^{}]*\}`;
-const SOFT_LINE_BREAK = String.raw`\\n`;
+
+/** Tags that cannot be confused with text in angle brackets, such as `<sighs>`. */
+const UNAMBIGUOUS_HTML_TAGS = Object.values({
+  styleTag: '< ?/? ?(?:[ibuscpIBUS]|em|strong|font|FONT|span|ruby|rt) ?>',
+  endTag: String.raw`</[a-zA-Z][\w.]*>`,
+  tagWithAttribute: String.raw`< ?[a-zA-Z]+ +[\w-]+ ?=${TAG_END}`,
+  tagWithAnnotation: `<(?:c|v|lang|font)[ .]${TAG_END}`,
+  timestamp: String.raw`<\d+:[\d:.]+>`,
+});
 
 function createTokenPattern(...alternatives: string[]): RegExp {
   return new RegExp(`(${[LINE_BREAK, ...alternatives].join('|')})`);
@@ -21,13 +30,13 @@ function createTokenPattern(...alternatives: string[]): RegExp {
 const SUBSTATION_TOKEN = createTokenPattern(
   SOFT_LINE_BREAK,
   OVERRIDE_OR_COMMENT_BLOCK,
-  KNOWN_HTML_TAG,
+  ...UNAMBIGUOUS_HTML_TAGS,
 );
 
 /** Converters leave one format's tags in another. Only VTT escapes a literal `<`. */
 const TOKEN_PATTERNS: Record<SubtitleFormat, RegExp> = {
-  srt: createTokenPattern(KNOWN_HTML_TAG, OVERRIDE_BLOCK),
-  vtt: createTokenPattern(RUBY_TEXT, ANY_HTML_TAG, OVERRIDE_BLOCK),
+  srt: createTokenPattern(OVERRIDE_BLOCK, ...UNAMBIGUOUS_HTML_TAGS),
+  vtt: createTokenPattern(OVERRIDE_BLOCK, RUBY_TEXT, ANY_HTML_TAG),
   ass: SUBSTATION_TOKEN,
   ssa: SUBSTATION_TOKEN,
 };
