@@ -15,6 +15,9 @@ const REPEATED_PHRASE = /(\D.{0,59}?)\1{2,}/g;
 
 const LONE_SURROGATE = /\p{Cs}/gu;
 
+/** OPUS-MT writes `9: 00` for `9:00`. */
+const SPLIT_CLOCK_TIME = /\b\d{1,2} ?: \d\d\b/g;
+
 /** Returns the highest count of consecutive occurrences of a phrase. A long phrase counts one more. */
 function countRepeats(text: string): number {
   const words = `${text} `.toLowerCase().replace(/[\s,.!?，、。]+/g, ' ');
@@ -28,6 +31,13 @@ function countRepeats(text: string): number {
 function isLooping(text: string, source: string): boolean {
   const excessCount = countRepeats(text) - REPEAT_ALLOWANCE;
   return excessCount > 1 && excessCount > countRepeats(source);
+}
+
+function repairClockTimes(text: string, source: string): string {
+  return text.replace(SPLIT_CLOCK_TIME, splitTime => {
+    const time = splitTime.replaceAll(' ', '');
+    return source.includes(time) ? time : splitTime;
+  });
 }
 
 /**
@@ -47,5 +57,5 @@ export function cleanModelOutput(
     /[\p{L}\p{N}]/u.test(text) &&
     measureWidth(text) <= maxWidth &&
     !isLooping(text, source);
-  return isUsable ? text : undefined;
+  return isUsable ? repairClockTimes(text, source) : undefined;
 }
