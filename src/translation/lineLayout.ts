@@ -4,9 +4,10 @@ import {
   type MarkupLine,
 } from '../subtitles/markup/markupLine';
 import {endsWithTerminator} from './punctuation';
-import {getSpeakerPrefix} from './segments';
+import {getSpeakerPrefix, splitSpeakers} from './segments';
 import {getWordSeparator, measureWidth, splitEvenly} from './textBreaks';
 
+const TARGET_LINE_COUNT = 2;
 const TARGET_LINE_WIDTH = 42;
 
 /** A cue gets more than two lines only when they would be wider than this. */
@@ -14,9 +15,6 @@ const MAX_LINE_WIDTH = 50;
 
 /** How many columns a line break may move to reach the end of a clause. */
 const MAX_CLAUSE_TOLERANCE = 8;
-
-/** The position of a second speaker's dash, as in `Ready? - Yes.` */
-const INLINE_SPEAKER_CHANGE = /(?<=[.!?…؟)\]]"?\s)(?=[-–—] ?[^\s\d\p{Ll}-])/u;
 
 /** A sound description or a lyric line is complete without terminal punctuation. */
 const NON_SPEECH_END = /[)\]♪♫]$/;
@@ -82,16 +80,21 @@ function isCompleteLine(text: string): boolean {
   );
 }
 
-/** Removes the line breaks that only wrap a sentence, and gives each speaker a line. */
+/** Removes the line breaks that only wrap a sentence, and gives each of two speakers a line. */
 export function unwrapLines(lines: MarkupLine[]): MarkupLine[] {
-  return mergeLines(lines, isCompleteLine).flatMap(line =>
-    splitLine(line, line.text.split(INLINE_SPEAKER_CHANGE)),
+  const mergedLines = mergeLines(lines, isCompleteLine);
+  const speakerLines = mergedLines.flatMap(line =>
+    splitLine(line, splitSpeakers(line.text)),
   );
+  return speakerLines.length <= TARGET_LINE_COUNT ? speakerLines : mergedLines;
 }
 
 function balanceLine(line: MarkupLine): MarkupLine[] {
   const width = measureWidth(line.text);
-  const lineCount = Math.max(2, Math.ceil(width / MAX_LINE_WIDTH));
+  const lineCount = Math.max(
+    TARGET_LINE_COUNT,
+    Math.ceil(width / MAX_LINE_WIDTH),
+  );
   const spareWidth = Math.max(0, TARGET_LINE_WIDTH - width / lineCount);
   const tolerance = Math.min(spareWidth, MAX_CLAUSE_TOLERANCE);
   return splitLine(line, splitEvenly(line.text, lineCount, tolerance));

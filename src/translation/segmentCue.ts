@@ -19,7 +19,7 @@ export interface SegmentedCue {
 }
 
 /** Longer text is not a displayable cue. The limit bounds the work in one time slice. */
-const MAX_CUE_LENGTH = 5000;
+const MAX_CUE_LENGTH = 2000;
 
 /** Karaoke is timed by syllable, and syllables have no translation. */
 const KARAOKE_OVERRIDE = /\\(?:k[fot]?|K)\d/;

@@ -17,6 +17,9 @@ export interface Segment {
 
 const DIALOGUE_DASH = /^(?:[-‐–—－]{1,2}|>{2,3})\s*/;
 
+/** The position of a second speaker's dash, as in `Ready? - Yes.` */
+const INLINE_SPEAKER_CHANGE = /(?<=[.!?…؟)\]]"?\s)(?=[-–—] ?[^\s\d\p{Ll}-])/u;
+
 /** `MAN:`, `DR. LEE:` or `GUARD 2 (on radio):`. */
 const UPPERCASE_LABEL =
   /^\p{Lu}[\p{Lu}.'’-]+(?: [\p{Lu}\d#.'’-]+){0,2}(?: ?[([][^()[\]]*[)\]])?:(?:\s+|$)/u;
@@ -37,6 +40,11 @@ export function getSpeakerPrefix(text: string): string {
   const label =
     UPPERCASE_LABEL.exec(remainder) ?? CAPITALIZED_LABEL.exec(remainder);
   return dash + (label?.[0] ?? '');
+}
+
+/** Returns one part per speaker. The parts concatenate to `text`. */
+export function splitSpeakers(text: string): string[] {
+  return text.split(INLINE_SPEAKER_CHANGE);
 }
 
 /** Segments the matches of `pattern`, which has one capture group, and the text between them. */
@@ -100,8 +108,7 @@ function segmentSpeech(text: string): Segment[] {
   );
 }
 
-/** Returns segments that concatenate to `text`, the plain text of one line. */
-export function segmentText(text: string): Segment[] {
+function segmentUtterance(text: string): Segment[] {
   const prefix = getSpeakerPrefix(text);
   const segments = segmentByPattern(
     text.slice(prefix.length),
@@ -110,4 +117,9 @@ export function segmentText(text: string): Segment[] {
     segmentSpeech,
   );
   return prefix ? [{kind: 'marker', text: prefix}, ...segments] : segments;
+}
+
+/** Returns segments that concatenate to `text`, the plain text of one line. */
+export function segmentText(text: string): Segment[] {
+  return splitSpeakers(text).flatMap(segmentUtterance);
 }

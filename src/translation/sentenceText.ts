@@ -3,10 +3,12 @@ import {LEADING_ELLIPSIS, TRAILING_ELLIPSIS} from './punctuation';
 import type {Segment} from './segments';
 import type {Sentence} from './sentences';
 import {
+  countClauseBreaks,
   getWordSeparator,
   measureWidth,
   partitionWords,
   splitWords,
+  sumValues,
 } from './textBreaks';
 
 /** How far a cue boundary may move to reach the end of a clause, as a share of the mean part. */
@@ -46,6 +48,26 @@ export function joinSentence(
   return isUppercase(sentence) ? toSentenceCase(text, language) : text;
 }
 
+/** Splits `translation` into at most one part for each of `sourceParts`. */
+function splitProportionally(
+  translation: string,
+  sourceParts: string[],
+): string[] {
+  if (sourceParts.length === 1) {
+    return [translation];
+  }
+  // Punctuation that only mirrors punctuation inside the source parts marks no cue boundary.
+  const hasBoundaryPunctuation =
+    countClauseBreaks(translation) >
+    sumValues(sourceParts.map(countClauseBreaks));
+  const meanWidth = measureWidth(translation) / sourceParts.length;
+  return partitionWords(
+    splitWords(translation),
+    sourceParts.map(measureWidth),
+    hasBoundaryPunctuation ? meanWidth * CLAUSE_TOLERANCE_SHARE : 0,
+  );
+}
+
 /** Distributes `translation` over the segments of `sentence`, in proportion to their widths. */
 export function distributeTranslation(
   sentence: Sentence,
@@ -56,10 +78,9 @@ export function distributeTranslation(
   const text = isUppercase(sentence)
     ? translation.toLocaleUpperCase(language)
     : translation;
-  const parts = partitionWords(
-    splitWords(text),
-    fragments.map(({body}) => measureWidth(body)),
-    (measureWidth(text) / fragments.length) * CLAUSE_TOLERANCE_SHARE,
+  const parts = splitProportionally(
+    text,
+    fragments.map(({body}) => body),
   );
 
   // With fewer parts than fragments, a part stays on screen for consecutive cues.

@@ -12,8 +12,8 @@ const BREAK_CANDIDATE = new RegExp(` +|[${UNSPACED}](?! )`, 'g');
 const NO_BREAK_BEFORE =
   /[.…,:;!?%»”)\]♪♫،؟、。，：；！？）」』】》ー々っゃゅょッャュョァィゥェォะาำๆະາຳ\p{M}]/u;
 
-/** Opening punctuation, Thai or Lao leading vowels, and Myanmar or Khmer stacking signs. */
-const NO_BREAK_AFTER = /[«“([¿¡♪♫（「『【《เ-ไເ-ໄ]|\u1039|\u17d2/;
+/** A dialogue dash, opening punctuation, Thai or Lao leading vowels, and Myanmar or Khmer stacking signs. */
+const NO_BREAK_AFTER = /(?:^[-–—]|[«“([¿¡♪♫（「『【《เ-ไເ-ໄ]|\u1039|\u17d2)$/;
 
 /** In an unspaced script, a space separates clauses. */
 const CLAUSE_END = new RegExp(
@@ -47,13 +47,19 @@ export function splitWords(text: string): string[] {
     if (
       wordEnd < text.length &&
       !NO_BREAK_BEFORE.test(text.charAt(wordEnd)) &&
-      !NO_BREAK_AFTER.test(word.trimEnd().slice(-1))
+      !NO_BREAK_AFTER.test(word.trimEnd().slice(-2))
     ) {
       words.push(word);
       wordStart = wordEnd;
     }
   }
   return [...words, text.slice(wordStart)];
+}
+
+/** Counts the clause ends inside `text`, excluding its own end. */
+export function countClauseBreaks(text: string): number {
+  const innerWords = splitWords(text).slice(0, -1);
+  return innerWords.filter(word => CLAUSE_END.test(word)).length;
 }
 
 /**

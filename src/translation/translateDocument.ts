@@ -3,10 +3,7 @@ import {throwIfAborted} from '../services/abort';
 import type {Translator} from '../services/Translator';
 import type {SubtitleDocument} from '../subtitles/document';
 import {createLineReader} from '../subtitles/logicalOrder';
-import {
-  detectLineBreak,
-  serializeLine,
-} from '../subtitles/markup/serializeMarkup';
+import {createLineWriter} from '../subtitles/markup/serializeMarkup';
 import type {LanguageTag} from '../types/language';
 import {assembleLine} from './assembleLine';
 import {wrapLines} from './lineLayout';
@@ -117,17 +114,18 @@ async function assembleDocument(
     signal,
   );
 
-  const {direction} = getLanguage(language);
-  const lineBreak = detectLineBreak(document);
+  const writeLines = createLineWriter(
+    document,
+    getLanguage(language).direction,
+  );
   const cues = [...document.cues];
   await forEachInSlices(
     segmentedCues,
     ({cue, lines}) => {
-      const text = wrapLines(
-        lines.map(line => assembleLine(line, segmentTexts)),
-      )
-        .map(line => serializeLine(line, document.format, direction))
-        .join(lineBreak);
+      const translatedLines = lines.map(line =>
+        assembleLine(line, segmentTexts),
+      );
+      const text = writeLines(cue, wrapLines(translatedLines));
       cues[cue.index] = {...cue, text};
     },
     signal,

@@ -24,6 +24,12 @@ describe('distribution over cues', () => {
       ['Si le brouillard se lève,', 'nous partons tôt.'],
     ],
     [
+      'ignores a comma from inside a cue',
+      ['We will sail, Ada...', '...when the tide turns.'],
+      'Nous partirons, Ada quand la marée tournera.',
+      ['Nous partirons, Ada...', '...quand la marée tournera.'],
+    ],
+    [
       'restores ellipses',
       ['We sail...', '...at dawn.'],
       'Nous partons demain matin.',
@@ -58,6 +64,12 @@ describe('layout and tags', () => {
   const longLine = 'Nous devons rester une nuit de plus dans ce vieux port.';
 
   test.each([
+    [
+      'adds no line for a third speaker',
+      'One! - Two!\n- Three!',
+      ['Un !', 'Deux !', 'Trois !'],
+      'Un ! - Deux !\n- Trois !',
+    ],
     [
       'fits short text on one line',
       'We sail\nat dawn.',
@@ -145,6 +157,7 @@ describe('layout and tags', () => {
     ['a drawing', '{\\p1}m 0 0 l 9 9'],
     ['karaoke', '{\\k20}sa{\\kf30}il'],
     ['a generated karaoke syllable', {text: '{\\pos(1,2)}sa', effect: 'fx'}],
+    ['an oversized cue', 'row '.repeat(600)],
     ['an inline comment', '{check this line}'],
   ])('leaves %s unchanged', async (_name, cue) => {
     const source = createAss(cue);
@@ -210,6 +223,12 @@ describe('model output', () => {
     expect(
       await applyOutputs(createSrt('No, no, no, no, no.'), output),
     ).toEqual([output]);
+  });
+
+  test('cannot form the number of the next cue', async () => {
+    const source =
+      '00:01,000 --> 00:02,000\nForty-two!\n00:03,000 --> 00:04,000\nYes.';
+    expect(await applyOutputs(source, ['42', 'Oui.'])).toEqual(['42', 'Oui.']);
   });
 
   test('repairs a split clock time', async () => {

@@ -16,7 +16,8 @@ const OVERRIDE_OR_COMMENT_BLOCK = String.raw`\{[^{}]*\}`;
 
 /** Tags that cannot be confused with text in angle brackets, such as `<sighs>`. */
 const UNAMBIGUOUS_HTML_TAGS = Object.values({
-  styleTag: '< ?/? ?(?:[ibuscpIBUS]|em|strong|font|FONT|span|ruby|rt) ?>',
+  styleTag:
+    '< ?/? ?(?:[ibuscpIBUS]|em|strong|font|FONT|span|div|center|big|small|su[bp]|ruby|rt) ?>',
   endTag: String.raw`</[a-zA-Z][\w.]*>`,
   tagWithAttribute: String.raw`< ?[a-zA-Z]+ +[\w-]+ ?=${TAG_END}`,
   tagWithAnnotation: `<(?:c|v|lang|font)[ .]${TAG_END}`,
@@ -76,7 +77,8 @@ export function parseMarkup(
       line = {text: '', tags: []};
       lines.push(line);
     } else if (isMarkup || isDrawing) {
-      line.tags.push({source: token, offset: line.text.length});
+      const source = removeControlCharacters(token);
+      line.tags.push({source, offset: line.text.length});
       isDrawing = getDrawingState(token) ?? isDrawing;
     } else {
       line.text += unescapeText(token, format);

@@ -1,6 +1,10 @@
 import type {TextDirection} from '../../types/language';
 import type {SubtitleFormat} from '../../types/subtitle';
-import {isSubStation, type SubtitleDocument} from '../document';
+import {
+  isSubStation,
+  type DocumentCue,
+  type SubtitleDocument,
+} from '../document';
 import {escapeEntities} from './entities';
 import type {MarkupLine, Tag} from './markupLine';
 import {isClosingTag} from './tags';
@@ -26,6 +30,9 @@ const SUBSTITUTES: Record<string, string> = {
 
 /** The first alternative has no substitute, which keeps the speaker mark of closed captions. */
 const RESERVED_CHARACTER = /^>{2,}|[<>{}\\]/g;
+
+const ENDS_WITH_NUMERIC_LINE = /(?:^|[\r\n])\d+$/;
+const BLANK_LINE_OR_END = /[ \t]*(?:\r?\n|\r(?!\n))[ \t]*[\r\n]|\s*$/y;
 
 function escapeText(text: string, format: SubtitleFormat): string {
   let escapedText = text;
@@ -63,7 +70,7 @@ function embedRightToLeft(line: MarkupLine): MarkupLine {
 }
 
 /** Returns the markup of one line. Its text can form neither a tag nor a timing line. */
-export function serializeLine(
+function serializeLine(
   line: MarkupLine,
   format: SubtitleFormat,
   direction: TextDirection,
@@ -79,9 +86,37 @@ export function serializeLine(
 }
 
 /** Returns the separator between the lines of a cue in `document`. */
-export function detectLineBreak({format, source}: SubtitleDocument): string {
+function detectLineBreak({format, source}: SubtitleDocument): string {
   if (isSubStation(format)) {
     return '\\N';
   }
   return /\r?\n/.exec(source)?.[0] ?? '\r';
+}
+
+/** In SRT, a numeric last line needs a blank line after it, or it reads as the next cue's number. */
+function isAmbiguousNumber(
+  text: string,
+  cue: DocumentCue,
+  {format, source}: SubtitleDocument,
+): boolean {
+  BLANK_LINE_OR_END.lastIndex = cue.textEnd;
+  return (
+    format === 'srt' &&
+    ENDS_WITH_NUMERIC_LINE.test(text) &&
+    !BLANK_LINE_OR_END.test(source)
+  );
+}
+
+/** Returns a function that serializes the lines of a cue of `document` to its new text. */
+export function createLineWriter(
+  document: SubtitleDocument,
+  direction: TextDirection,
+): (cue: DocumentCue, lines: MarkupLine[]) => string {
+  const lineBreak = detectLineBreak(document);
+  return (cue, lines) => {
+    const text = lines
+      .map(line => serializeLine(line, document.format, direction))
+      .join(lineBreak);
+    return isAmbiguousNumber(text, cue, document) ? text + lineBreak : text;
+  };
 }
