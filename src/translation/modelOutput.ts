@@ -4,11 +4,12 @@ import {measureWidth} from './textBreaks';
 const MAX_WIDTH_RATIO = 3;
 const WIDTH_ALLOWANCE = 30;
 
+/** Shorter runs, such as `no, no, no` or `www`, are ordinary text. */
+const MIN_LOOP_REPEATS = 4;
+const MIN_LOOP_LENGTH = 30;
+
 /** A translation may repeat a phrase this many more times than its source does. */
 const REPEAT_ALLOWANCE = 2;
-
-/** A phrase of this length is never legitimately repeated more than once in addition. */
-const LONG_PHRASE_LENGTH = 10;
 
 /** Three or more consecutive occurrences of a phrase. Digits repeat in ordinary numbers. */
 const REPEATED_PHRASE = /(\D.{0,59}?)\1{2,}/g;
@@ -18,19 +19,26 @@ const LONE_SURROGATE = /\p{Cs}/gu;
 /** OPUS-MT writes `9: 00` for `9:00`. */
 const SPLIT_CLOCK_TIME = /\b\d{1,2} ?: \d\d\b/g;
 
-/** Returns the highest count of consecutive occurrences of a phrase. A long phrase counts one more. */
-function countRepeats(text: string): number {
+function findRepeatedRuns(
+  text: string,
+): {length: number; repeatCount: number}[] {
   const words = `${text} `.toLowerCase().replace(/[\s,.!?，、。]+/g, ' ');
-  const counts = [...words.matchAll(REPEATED_PHRASE)].map(
-    ([run, phrase = run]) =>
-      run.length / phrase.length + Number(phrase.length >= LONG_PHRASE_LENGTH),
-  );
-  return Math.max(1, ...counts);
+  return [...words.matchAll(REPEATED_PHRASE)].map(([run, phrase = run]) => ({
+    length: run.length,
+    repeatCount: run.length / phrase.length,
+  }));
 }
 
 function isLooping(text: string, source: string): boolean {
-  const excessCount = countRepeats(text) - REPEAT_ALLOWANCE;
-  return excessCount > 1 && excessCount > countRepeats(source);
+  const hasSimilarSourceRun = (repeatCount: number) =>
+    findRepeatedRuns(source).some(
+      run => run.repeatCount + REPEAT_ALLOWANCE >= repeatCount,
+    );
+  return findRepeatedRuns(text).some(
+    ({length, repeatCount}) =>
+      (repeatCount >= MIN_LOOP_REPEATS || length >= MIN_LOOP_LENGTH) &&
+      !hasSimilarSourceRun(repeatCount),
+  );
 }
 
 function repairClockTimes(text: string, source: string): string {
