@@ -52,6 +52,11 @@ body {
   visibility: hidden;
 }
 
+/* An inactive tab is only moved behind the active one, where the Tab key would still reach it. */
+#root [style*='z-index: -1'] [aria-hidden='true'] {
+  visibility: hidden;
+}
+
 /* On a desktop window, the body is a phone-sized frame that also contains modals. */
 @media (min-width: 1000px) and (min-height: 600px) {
   body {

@@ -11,10 +11,18 @@ const COUNT_WIDTH = 28;
 
 interface ChipProps {
   name: string;
-  subtitleCount: number;
+  /** Undefined while a source that could have this language has not answered. */
+  subtitleCount: number | undefined;
   isChecked: boolean;
   onToggle(): void;
   onSelectOnly(): void;
+}
+
+function formatChipCount(count: number | undefined): string {
+  if (count === undefined) {
+    return '–';
+  }
+  return count > MAX_DISPLAYED_COUNT ? '1K+' : String(count);
 }
 
 /** Its width depends on `name` only, so a changing count never moves the next chip. */
@@ -29,7 +37,7 @@ export function Chip({
   return (
     <Touchable
       role="checkbox"
-      label={`${name}, ${formatCount(subtitleCount, 'subtitle')}`}
+      label={`${name}, ${subtitleCount === undefined ? 'none so far' : formatCount(subtitleCount, 'subtitle')}`}
       aria-checked={isChecked}
       onPress={onToggle}
       onLongPress={onSelectOnly}
@@ -46,7 +54,7 @@ export function Chip({
       <AppText
         tone={isChecked ? 'text' : 'secondary'}
         style={[commonStyles.centerText, {minWidth: COUNT_WIDTH * fontScale}]}>
-        {subtitleCount > MAX_DISPLAYED_COUNT ? '1K+' : subtitleCount}
+        {formatChipCount(subtitleCount)}
       </AppText>
     </Touchable>
   );

@@ -23,7 +23,7 @@ export function Poster({title, width = 48}: PosterProps) {
         {width, borderRadius: Math.min(radii.md, width / 6)},
       ]}>
       <Gradient
-        isDiagonal
+        direction="diagonal"
         startColor={`hsl(${hue}, 62%, 40%)`}
         endColor={`hsl(${(hue + 45) % 360}, 60%, 12%)`}
       />

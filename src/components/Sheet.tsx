@@ -9,13 +9,20 @@ import {
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {commonStyles} from '../styles/commonStyles';
-import {colors, radii, sizes, spacing} from '../styles/theme';
+import {
+  colors,
+  MAX_HEADER_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+} from '../styles/theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {CloseIcon} from './icons';
 
 interface SheetProps {
   title: string;
+  detail?: string;
   onClose(): void;
   /** Content that can overflow must be a scroll view. */
   children: ReactNode;
@@ -23,7 +30,7 @@ interface SheetProps {
 }
 
 /** A modal bottom sheet that is open while it is mounted. */
-export function Sheet({title, onClose, children, footer}: SheetProps) {
+export function Sheet({title, detail, onClose, children, footer}: SheetProps) {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const margins = {
@@ -51,13 +58,22 @@ export function Sheet({title, onClose, children, footer}: SheetProps) {
           onAccessibilityEscape={onClose}
           style={[commonStyles.card, styles.sheet, margins]}>
           <View style={commonStyles.row}>
-            <AppText
-              role="heading"
-              variant="title"
-              numberOfLines={3}
-              style={commonStyles.fill}>
-              {title}
-            </AppText>
+            <View style={commonStyles.fill}>
+              <AppText
+                role="heading"
+                variant="title"
+                numberOfLines={3}
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+                {title}
+              </AppText>
+              {detail !== undefined && (
+                <AppText
+                  tone="secondary"
+                  maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+                  {detail}
+                </AppText>
+              )}
+            </View>
             <IconButton label="Close" icon={CloseIcon} onPress={onClose} />
           </View>
           {children}

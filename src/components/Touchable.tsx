@@ -6,26 +6,32 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
-  /** Accessible name. */
-  label: string;
+export interface TouchableCardProps extends Omit<PressableProps, 'style'> {
   /** Offered to screen readers as the alternative to a gesture. */
   secondaryAction?: {label: string; onActivate(): void};
   style?: StyleProp<ViewStyle>;
 }
 
-export function Touchable({
-  label,
+export interface TouchableProps extends TouchableCardProps {
+  /** Accessible name. It must contain the visible text, so that voice control finds it. */
+  label: string;
+}
+
+export function Touchable({label, ...props}: TouchableProps) {
+  return <TouchableCard {...props} aria-label={label} />;
+}
+
+/** A pressable whose accessible name is the text that it contains. */
+export function TouchableCard({
   secondaryAction,
   role = 'button',
   style,
   ...pressableProps
-}: TouchableProps) {
+}: TouchableCardProps) {
   return (
     <Pressable
       {...pressableProps}
       role={role}
-      aria-label={label}
       accessibilityActions={
         secondaryAction && [{name: 'secondary', label: secondaryAction.label}]
       }

@@ -19,7 +19,7 @@ export {MagnifierIcon} from '@solar-icons/react-native/linear/magnifier';
 export {MinusIcon} from '@solar-icons/react-native/linear/minus';
 export {SettingsIcon} from '@solar-icons/react-native/linear/settings';
 export {SubtitlesIcon} from '@solar-icons/react-native/linear/subtitles';
-export {TranslationIcon} from '@solar-icons/react-native/linear/translation';
+export {Dialog2Icon as TranslationIcon} from '@solar-icons/react-native/linear/dialog-2';
 export {TrashBinTrashIcon} from '@solar-icons/react-native/linear/trash-bin-trash';
 export {CheckCircleIcon as CheckCircleBoldIcon} from '@solar-icons/react-native/bold/check-circle';
 export {CloseCircleIcon as CloseCircleBoldIcon} from '@solar-icons/react-native/bold/close-circle';

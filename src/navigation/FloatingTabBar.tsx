@@ -1,6 +1,7 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../components/AppText';
+import {Gradient} from '../components/Gradient';
 import {Touchable} from '../components/Touchable';
 import {useTabBarLayout} from '../components/useTabBarLayout';
 import {useIsKeyboardVisible} from '../hooks/useIsKeyboardVisible';
@@ -29,7 +30,20 @@ export function FloatingTabBar({state, navigation}: BottomTabBarProps) {
     return null;
   }
   return (
-    <View style={[styles.container, {bottom}]}>
+    <View style={[styles.container, {paddingBottom: bottom}]}>
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.fade,
+          {borderBottomWidth: bottom},
+        ]}>
+        <Gradient
+          direction="down"
+          startColor={colors.page}
+          startOpacity={0}
+          endColor={colors.page}
+        />
+      </View>
       <View role="tablist" style={[commonStyles.pill, styles.bar, {height}]}>
         {TABS.map(({screen, icon, activeIcon}, index) => {
           const isSelected = index === state.index;
@@ -60,11 +74,15 @@ export function FloatingTabBar({state, navigation}: BottomTabBarProps) {
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  fade: {borderColor: colors.page, pointerEvents: 'none'},
   bar: {
     width: '100%',
     maxWidth: sizes.maxOverlayWidth,

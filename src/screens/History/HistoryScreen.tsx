@@ -9,11 +9,10 @@ import {SegmentedControl, type Option} from '../../components/SegmentedControl';
 import {TextButton} from '../../components/TextButton';
 import {TextPair} from '../../components/TextPair';
 import {showErrorToast} from '../../components/Toast';
-import {Touchable} from '../../components/Touchable';
+import {TouchableCard} from '../../components/Touchable';
 import {useCore} from '../../hooks/useCore';
 import {useRecords} from '../../hooks/useRecords';
 import {commonStyles} from '../../styles/commonStyles';
-import {joinDetails} from '../../text/format';
 import type {ScreenProps} from '../../types/navigation';
 import {Screen} from '../shared/Screen';
 import {ScreenHeader} from '../shared/ScreenHeader';
@@ -53,16 +52,16 @@ export function HistoryScreen({navigation}: ScreenProps<'History'>) {
     }
     const {title, detail, time} = describeEntry(item);
     return (
-      <Touchable
+      <TouchableCard
         testID="history-row"
-        label={joinDetails(title, detail, time)}
+
         onPress={() => openEntry(item)}
         style={[commonStyles.card, commonStyles.row]}>
         <TextPair title={title} detail={detail} />
         <AppText variant="caption" tone="secondary">
           {time}
         </AppText>
-      </Touchable>
+      </TouchableCard>
     );
   }
 

@@ -2,14 +2,12 @@ import {useState} from 'react';
 import {ContentList} from '../../components/ContentList';
 import {EmptyState} from '../../components/EmptyState';
 import {SubtitlesIcon} from '../../components/icons';
-import {SwipeToDelete} from '../../components/SwipeToDelete';
-import {Touchable} from '../../components/Touchable';
+import {DeletableRow} from '../../components/DeletableRow';
 import {useRecords} from '../../hooks/useRecords';
-import {formatTitleWithEpisode, joinDetails} from '../../text/format';
 import type {ScreenProps} from '../../types/navigation';
 import type {SubtitleFile} from '../../types/subtitle';
 import {DeleteFileDialog} from '../shared/DeleteFileDialog';
-import {describeFile, FileSummary} from '../shared/FileSummary';
+import {FileSummary} from '../shared/FileSummary';
 import {Screen} from '../shared/Screen';
 import {ScreenHeader} from '../shared/ScreenHeader';
 import {JobList} from './JobList';
@@ -19,22 +17,14 @@ export function LibraryScreen({navigation}: ScreenProps<'Library'>) {
   const [fileToDelete, setFileToDelete] = useState<SubtitleFile>();
 
   function renderFile({item: file}: {item: SubtitleFile}) {
-    const confirmDelete = () => setFileToDelete(file);
     return (
-      <SwipeToDelete itemId={file.id} onSwipe={confirmDelete}>
-        <Touchable
-          testID="library-row"
-          label={joinDetails(
-            formatTitleWithEpisode(file),
-            describeFile(file),
-            file.origin,
-            file.release,
-          )}
-          secondaryAction={{label: 'Delete', onActivate: confirmDelete}}
-          onPress={() => navigation.navigate('FileDetail', {fileId: file.id})}>
-          <FileSummary file={file} />
-        </Touchable>
-      </SwipeToDelete>
+      <DeletableRow
+        itemId={file.id}
+        testID="library-row"
+        onPress={() => navigation.navigate('FileDetail', {fileId: file.id})}
+        onDelete={() => setFileToDelete(file)}>
+        <FileSummary file={file} />
+      </DeletableRow>
     );
   }
 

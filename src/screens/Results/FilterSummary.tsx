@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     marginRight: -spacing.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
   },
   // Occupies no width, so that showing it cannot wrap the row.

@@ -34,9 +34,10 @@ export function LanguageBar(state: ResultsState) {
   );
 }
 
-function LanguageChips({filter, filtered}: ResultsState) {
+function LanguageChips({filter, search, filtered}: ResultsState) {
   const {selection, setSelection} = filter;
   const {defaultLanguages} = useSettings().settings;
+  const isComplete = !search.isLoading && search.failedSources.length === 0;
   // New languages are appended, so no chip moves when a source answers.
   const tags = useAppendOnlyList([
     ...defaultLanguages,
@@ -54,7 +55,9 @@ function LanguageChips({filter, filtered}: ResultsState) {
         <Chip
           key={tag}
           name={getLanguageName(tag)}
-          subtitleCount={filtered.counts.get(tag) ?? 0}
+          subtitleCount={
+            filtered.counts.get(tag) ?? (isComplete ? 0 : undefined)
+          }
           isChecked={selection.includes(tag)}
           onToggle={() => setSelection(xor(selection, [tag]))}
           onSelectOnly={() => setSelection([tag])}

@@ -3,7 +3,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {TranslationIcon} from '../../components/icons';
-import {Touchable} from '../../components/Touchable';
+import {TouchableCard} from '../../components/Touchable';
 import {useCore} from '../../hooks/useCore';
 import {getLanguageName} from '../../languages/languages';
 import {
@@ -57,16 +57,16 @@ export function MissingLanguageState({filter, search, filtered}: ResultsState) {
       </AppText>
       <View style={[commonStyles.wrapRow, styles.languages]}>
         {availableTags.map(tag => (
-          <Touchable
+          <TouchableCard
             key={tag}
-            label={`Switch to ${getLanguageName(tag)}`}
+
             onPress={() => setSelection([tag])}
             style={[commonStyles.pill, styles.language]}>
             <AppText variant="control">
               {getLanguageName(tag)}{' '}
               <AppText tone="secondary">{counts.get(tag)}</AppText>
             </AppText>
-          </Touchable>
+          </TouchableCard>
         ))}
       </View>
     </EmptyState>

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Badge, SourceBadge} from '../../components/Badge';
@@ -11,7 +12,6 @@ import {commonStyles} from '../../styles/commonStyles';
 import {colors, sizes, spacing} from '../../styles/theme';
 import {
   formatCompactCount,
-  formatCount,
   formatShortEpisode,
   joinDetails,
   SOURCE_NAMES,
@@ -28,7 +28,11 @@ interface ResultRowProps {
 
 export function ResultRow({result, matchesVideo, onPress}: ResultRowProps) {
   const {release, sourceId, downloads, hearingImpaired, forced} = result;
-  const format = result.format.toUpperCase();
+  const badgeLabels = compact([
+    result.format.toUpperCase(),
+    hearingImpaired && 'HI',
+    forced && 'Forced',
+  ]);
   const summary = joinDetails(
     getLanguageName(getLanguageTag(result)),
     formatShortEpisode(result),
@@ -38,24 +42,31 @@ export function ResultRow({result, matchesVideo, onPress}: ResultRowProps) {
     <Touchable
       testID="subtitle-row"
       label={joinDetails(
+        matchesVideo && VIDEO_MATCH_LABEL,
         release,
         summary,
-        format,
+        ...badgeLabels,
         SOURCE_NAMES[sourceId],
-        hearingImpaired && 'Hearing impaired',
-        forced && 'Forced',
-        matchesVideo && VIDEO_MATCH_LABEL,
-        downloads !== undefined && formatCount(downloads, 'download'),
+        downloads !== undefined && `${formatCompactCount(downloads)} downloads`,
+        hearingImpaired && 'for the hearing impaired',
       )}
       onPress={onPress}
       style={[commonStyles.card, styles.row]}>
+      {matchesVideo && (
+        <View style={[commonStyles.row, styles.iconLabel]}>
+          <CheckCircleBoldIcon size={sizes.smallIcon} color={colors.success} />
+          <AppText variant="label" tone="success">
+            {VIDEO_MATCH_LABEL}
+          </AppText>
+        </View>
+      )}
       <AppText variant="label">{release}</AppText>
       <View style={commonStyles.row}>
         <View style={[commonStyles.wrapRow, styles.badges]}>
           <AppText>{summary}</AppText>
-          <Badge label={format} />
-          {hearingImpaired && <Badge label="HI" />}
-          {forced && <Badge label="Forced" />}
+          {badgeLabels.map(label => (
+            <Badge key={label} label={label} />
+          ))}
           <SourceBadge sourceId={sourceId} />
         </View>
         {downloads !== undefined && (
@@ -70,14 +81,6 @@ export function ResultRow({result, matchesVideo, onPress}: ResultRowProps) {
           </View>
         )}
       </View>
-      {matchesVideo && (
-        <View style={[commonStyles.row, styles.iconLabel]}>
-          <CheckCircleBoldIcon size={sizes.smallIcon} color={colors.success} />
-          <AppText variant="label" tone="success">
-            {VIDEO_MATCH_LABEL}
-          </AppText>
-        </View>
-      )}
     </Touchable>
   );
 }

@@ -8,7 +8,7 @@ import {IconButton} from '../../components/IconButton';
 import {AltArrowRightIcon, TrashBinTrashIcon} from '../../components/icons';
 import {Poster} from '../../components/Poster';
 import {TextPair} from '../../components/TextPair';
-import {Touchable} from '../../components/Touchable';
+import {TouchableCard} from '../../components/Touchable';
 import {useNetwork} from '../../hooks/useNetwork';
 import {getEpisodeRef} from '../../search/episodes';
 import {commonStyles} from '../../styles/commonStyles';
@@ -44,8 +44,7 @@ export function RecentRow({recent, isEditing, onRemove}: RecentRowProps) {
   return (
     <View style={[commonStyles.mediaCard, commonStyles.wrapRow, styles.card]}>
       <GestureDetector gesture={longPress} touchAction="pan-y">
-        <Touchable
-          label={`${title.name}, ${detail}`}
+        <TouchableCard
           secondaryAction={{label: 'Remove', onActivate: onRemove}}
           onPress={() => openResults(savedEpisode)}
           style={[
@@ -58,7 +57,7 @@ export function RecentRow({recent, isEditing, onRemove}: RecentRowProps) {
           {!savedEpisode && !isEditing && (
             <AltArrowRightIcon size={sizes.icon} color={colors.secondary} />
           )}
-        </Touchable>
+        </TouchableCard>
       </GestureDetector>
       {isEditing && (
         <IconButton

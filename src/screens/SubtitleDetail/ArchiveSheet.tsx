@@ -1,7 +1,7 @@
 import {FlatList} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Sheet} from '../../components/Sheet';
-import {Touchable} from '../../components/Touchable';
+import {TouchableCard} from '../../components/Touchable';
 import type {ArchiveEntry} from '../../services/Device';
 import {commonStyles} from '../../styles/commonStyles';
 import {formatBytes, formatCount} from '../../text/format';
@@ -15,23 +15,22 @@ interface ArchiveSheetProps {
 export function ArchiveSheet({entries, onChoose, onClose}: ArchiveSheetProps) {
   function renderEntry({item: {path, sizeBytes}}: {item: ArchiveEntry}) {
     return (
-      <Touchable
-        label={path}
+      <TouchableCard
         onPress={() => onChoose(path)}
         style={[commonStyles.card, commonStyles.row]}>
         <AppText variant="label" style={commonStyles.fill}>
           {path}
         </AppText>
         <AppText tone="secondary">{formatBytes(sizeBytes)}</AppText>
-      </Touchable>
+      </TouchableCard>
     );
   }
 
   return (
-    <Sheet title="Choose a file" onClose={onClose}>
-      <AppText tone="secondary">
-        This archive holds {formatCount(entries.length, 'subtitle')}.
-      </AppText>
+    <Sheet
+      title="Choose a file"
+      detail={`This archive holds ${formatCount(entries.length, 'subtitle')}.`}
+      onClose={onClose}>
       <FlatList
         data={entries}
         renderItem={renderEntry}

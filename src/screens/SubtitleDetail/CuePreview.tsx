@@ -11,7 +11,7 @@ import type {SubtitleFile} from '../../types/subtitle';
 
 /** Android ignores `writingDirection` and takes the direction from the first strong character. */
 const DIRECTION_MARKS: Record<TextDirection, string> = {
-  ltr: '',
+  ltr: '\u200e',
   rtl: '\u200f',
 };
 

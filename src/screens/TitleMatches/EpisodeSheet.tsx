@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {ScrollView} from 'react-native';
-import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {HistoryIcon} from '../../components/icons';
 import {NumberWheel} from '../../components/NumberWheel';
@@ -45,6 +44,11 @@ export function EpisodeSheet({
   return (
     <Sheet
       title={show.name}
+      detail={joinDetails(
+        show.year,
+        KIND_NAMES.show,
+        seasonCount && formatCount(seasonCount, 'season'),
+      )}
       onClose={onClose}
       footer={
         <Button
@@ -55,13 +59,6 @@ export function EpisodeSheet({
         />
       }>
       <ScrollView contentContainerStyle={commonStyles.stack}>
-        <AppText tone="secondary">
-          {joinDetails(
-            show.year,
-            KIND_NAMES.show,
-            seasonCount && formatCount(seasonCount, 'season'),
-          )}
-        </AppText>
         <EpisodeInputs
           show={show}
           value={episode}

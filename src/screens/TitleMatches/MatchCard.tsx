@@ -1,19 +1,26 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Poster} from '../../components/Poster';
-import {Touchable} from '../../components/Touchable';
+import {TouchableCard} from '../../components/Touchable';
 import {useRecords} from '../../hooks/useRecords';
-import {spacing} from '../../styles/theme';
+import {colors, radii, spacing} from '../../styles/theme';
 import {formatEpisode, joinDetails, KIND_NAMES} from '../../text/format';
 import type {TitleRef} from '../../types/title';
 
 interface MatchCardProps {
   title: TitleRef;
   width: number;
+  /** True when another match has the same name. The poster then carries the year. */
+  hasDuplicateName: boolean;
   onPress(): void;
 }
 
-export function MatchCard({title, width, onPress}: MatchCardProps) {
+export function MatchCard({
+  title,
+  width,
+  hasDuplicateName,
+  onPress,
+}: MatchCardProps) {
   const hasTitleId = (record: {titleId: string}) => record.titleId === title.id;
   const fileCount = useRecords(stores => stores.files).filter(
     hasTitleId,
@@ -28,12 +35,19 @@ export function MatchCard({title, width, onPress}: MatchCardProps) {
   );
 
   return (
-    <Touchable
+    <TouchableCard
       testID="title-match"
-      label={joinDetails(title.name, detail, activity)}
+
       onPress={onPress}
       style={[styles.card, {width}]}>
       <Poster title={title} width={width} />
+      {hasDuplicateName && (
+        <View aria-hidden style={styles.yearTag}>
+          <AppText variant="label" tone="page">
+            {title.year ?? KIND_NAMES[title.kind]}
+          </AppText>
+        </View>
+      )}
       <AppText variant="label" style={styles.name}>
         {title.name}
       </AppText>
@@ -45,11 +59,20 @@ export function MatchCard({title, width, onPress}: MatchCardProps) {
           {activity}
         </AppText>
       )}
-    </Touchable>
+    </TouchableCard>
   );
 }
 
 const styles = StyleSheet.create({
   card: {gap: 2, paddingBottom: spacing.sm},
+  yearTag: {
+    position: 'absolute',
+    top: 6,
+    left: 6,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 1,
+    borderRadius: radii.sm,
+    backgroundColor: colors.text,
+  },
   name: {marginTop: spacing.xs},
 });

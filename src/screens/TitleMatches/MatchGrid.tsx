@@ -1,9 +1,11 @@
 import chunk from 'lodash/chunk';
+import countBy from 'lodash/countBy';
 import partition from 'lodash/partition';
 import {View} from 'react-native';
 import {ContentList} from '../../components/ContentList';
 import {SectionHeader} from '../../components/SectionHeader';
 import type {RankedTitle} from '../../search/rankTitles';
+import {normalizeText} from '../../text/normalizeText';
 import type {TitleRef} from '../../types/title';
 import {MatchCard} from './MatchCard';
 import {gridStyles, useGridLayout} from './useGridLayout';
@@ -41,6 +43,7 @@ function getItemKey(item: string | readonly RankedTitle[]): string {
 
 export function MatchGrid({matches, width, onPick}: MatchGridProps) {
   const {columnCount, cardWidth} = useGridLayout(width);
+  const nameCounts = countBy(matches, ({title}) => normalizeText(title.name));
 
   function renderItem({item}: {item: GridItem}) {
     return typeof item === 'string' ? (
@@ -52,6 +55,7 @@ export function MatchGrid({matches, width, onPick}: MatchGridProps) {
             key={title.id}
             title={title}
             width={cardWidth}
+            hasDuplicateName={nameCounts[normalizeText(title.name)] !== 1}
             onPress={() => onPick(title)}
           />
         ))}

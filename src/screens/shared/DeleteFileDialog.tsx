@@ -39,7 +39,7 @@ export function DeleteFileDialog({
     `${file.release} will be removed from this device.`,
     hasActiveJob && 'Its unfinished translation will be cancelled.',
     translationCount > 0 &&
-      `Delete its ${formatCount(translationCount, 'translation')} too?`,
+      `It has ${formatCount(translationCount, 'translation')}. Delete ${translationCount === 1 ? 'that' : 'those'} too?`,
   ];
   return (
     <ConfirmDialog

@@ -2,11 +2,8 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {commonStyles} from '../../styles/commonStyles';
-import {sizes} from '../../styles/theme';
+import {MAX_HEADER_FONT_SCALE, sizes} from '../../styles/theme';
 import {BackButton, useIsFirstScreen} from './BackButton';
-
-/** The header does not scroll, so it must leave space for the content. */
-const MAX_FONT_SCALE = 1.4;
 
 interface ScreenHeaderProps {
   title: string;
@@ -31,11 +28,13 @@ export function ScreenHeader({
           role="heading"
           variant={isFirstScreen ? 'display' : 'title'}
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {title}
         </AppText>
         {detail !== undefined && (
-          <AppText tone="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <AppText
+            tone="secondary"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {detail}
           </AppText>
         )}

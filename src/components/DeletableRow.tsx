@@ -1,4 +1,4 @@
-import {useEffect, useRef, type ReactNode} from 'react';
+import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
@@ -9,31 +9,54 @@ import Animated, {
 } from 'react-native-reanimated';
 import {colors, radii, spacing} from '../styles/theme';
 import {TrashBinTrashIcon} from './icons';
+import {TouchableCard} from './Touchable';
 
-interface SwipeToDeleteProps {
+interface DeletableRowProps {
   /** Identifies the item, so that a recycled row starts closed. */
   itemId: string;
-  onSwipe(): void;
+  testID: string;
+  onPress(): void;
+  /** Called for a left swipe and for the screen reader's Delete action. */
+  onDelete(): void;
   children: ReactNode;
 }
 
-export function SwipeToDelete({itemId, onSwipe, children}: SwipeToDeleteProps) {
+export function DeletableRow({
+  itemId,
+  testID,
+  onPress,
+  onDelete,
+  children,
+}: DeletableRowProps) {
   const swipeableRef = useRef<SwipeableMethods>(null);
-  useEffect(() => swipeableRef.current?.reset(), [itemId]);
+  // The release of a drag must not count as a press.
+  const [isDragging, setIsDragging] = useState(false);
+
+  useEffect(() => {
+    swipeableRef.current?.reset();
+    setIsDragging(false);
+  }, [itemId]);
 
   function handleOpen() {
     swipeableRef.current?.close();
-    onSwipe();
+    onDelete();
   }
 
   return (
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsDragging(true)}
       onSwipeableWillOpen={handleOpen}
+      onSwipeableClose={() => setIsDragging(false)}
       renderRightActions={renderIndicator}
       childrenContainerStyle={styles.content}>
-      {children}
+      <TouchableCard
+        testID={testID}
+        secondaryAction={{label: 'Delete', onActivate: onDelete}}
+        onPress={isDragging ? undefined : onPress}>
+        {children}
+      </TouchableCard>
     </Swipeable>
   );
 }
