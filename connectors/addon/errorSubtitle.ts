@@ -5,7 +5,8 @@ import type {Cue} from '../../src/types/subtitle';
 
 /** Larger files are not parsed here, since one cue cannot fill them. */
 const MAX_ERROR_BYTES = 4096;
-const MAX_ERROR_START_MS = 5000;
+const MIN_DIALOGUE_START_MS = 1000;
+const MAX_ERROR_START_MS = 60_000;
 const MAX_DIALOGUE_DURATION_MS = 60_000;
 
 const QUOTA_WORDS = /\b(quota|limit(s|ed)?|too many|429)\b/i;
@@ -30,11 +31,11 @@ function findOnlyCue(bytes: Uint8Array): Cue | undefined {
 
 /** A forced subtitle can also have one cue, but that is a short line of dialogue later in the video. */
 function isErrorCue({startMs, endMs, text}: Cue): boolean {
+  const hasErrorWords = QUOTA_WORDS.test(text) || ERROR_WORDS.test(text);
   return (
-    startMs <= MAX_ERROR_START_MS ||
+    startMs < MIN_DIALOGUE_START_MS ||
     endMs - startMs > MAX_DIALOGUE_DURATION_MS ||
-    QUOTA_WORDS.test(text) ||
-    ERROR_WORDS.test(text)
+    (hasErrorWords && startMs <= MAX_ERROR_START_MS)
   );
 }
 

@@ -170,11 +170,13 @@ describe('download', () => {
     },
   );
 
-  test('accepts a forced subtitle with one line of dialogue', async () => {
-    const bytes = await downloadFrom(
-      respondWithCue('00:41:10', '00:41:13', 'Open the gate.'),
-    );
+  test.each([
+    ['00:41:10', '00:41:13', 'Open the gate.'],
+    ['00:41:10', '00:41:13', 'Speed limit 30'],
+    ['00:00:02', '00:00:05', 'Paris, 1943'],
+  ])('accepts the forced subtitle %s to %s "%s"', async (start, end, text) => {
+    const bytes = await downloadFrom(respondWithCue(start, end, text));
 
-    expect(new TextDecoder().decode(bytes)).toContain('Open the gate.');
+    expect(new TextDecoder().decode(bytes)).toContain(text);
   });
 });
