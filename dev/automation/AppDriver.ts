@@ -69,6 +69,14 @@ export class AppDriver {
     await this.page.getByRole('switch', {name}).click();
   }
 
+  async saveConnection(name: string, address: string): Promise<void> {
+    await this.openTab('Settings');
+    await this.pressButton(/^Connections/);
+    await this.pressButton(new RegExp(`^${name},`));
+    await this.page.getByRole('textbox', {name: 'Address'}).fill(address);
+    await this.pressButton('Check and save');
+  }
+
   async longPressItem(item: Locator): Promise<void> {
     await item.click({delay: LONG_PRESS_MS});
   }
