@@ -48,7 +48,7 @@ export function DevPanel() {
         hitSlop={spacing.sm}
         onPress={() => setIsOpen(true)}
         style={[styles.handle, {top}]}>
-        <AppText variant="badge" tone="secondary">
+        <AppText variant="badge" tone="secondary" allowFontScaling={false}>
           DEV
         </AppText>
       </Touchable>

@@ -13,16 +13,20 @@ export function NumberWheel({values, ...inputProps}: NumberInputProps) {
     label: String(option),
   }));
 
-  return IS_PICKER_WHEEL ? (
+  return (
     <View style={commonStyles.fill}>
-      <AppText tone="secondary" style={commonStyles.centerText}>
-        {label}
-      </AppText>
-      <OptionPicker {...inputProps} options={options} />
+      {IS_PICKER_WHEEL ? (
+        <>
+          <AppText tone="secondary" style={commonStyles.centerText}>
+            {label}
+          </AppText>
+          <OptionPicker {...inputProps} options={options} />
+        </>
+      ) : (
+        <PickerField {...inputProps} options={options}>
+          <ValueTile isEditable caption={label} value={value} />
+        </PickerField>
+      )}
     </View>
-  ) : (
-    <PickerField {...inputProps} options={options}>
-      <ValueTile isEditable caption={label} value={value} />
-    </PickerField>
   );
 }

@@ -19,7 +19,7 @@ export function PickerField<Value extends string | number>({
 
   if (!IS_PICKER_WHEEL) {
     return (
-      <View style={commonStyles.fill}>
+      <View style={commonStyles.equalWidth}>
         <View aria-hidden style={commonStyles.grow}>
           {children}
         </View>
@@ -37,7 +37,7 @@ export function PickerField<Value extends string | number>({
         aria-valuetext={options.find(option => option.value === value)?.label}
         disabled={disabled}
         onPress={() => setIsSheetOpen(true)}
-        style={commonStyles.fill}>
+        style={commonStyles.equalWidth}>
         {children}
       </Touchable>
       {isSheetOpen && (

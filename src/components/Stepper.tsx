@@ -1,8 +1,10 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {commonStyles} from '../styles/commonStyles';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {AddIcon, MinusIcon} from './icons';
+
+const MIN_WIDTH = 138;
 
 export interface NumberInputProps {
   label: string;
@@ -13,6 +15,8 @@ export interface NumberInputProps {
 }
 
 export function Stepper({label, value, values, onChange}: NumberInputProps) {
+  const {fontScale} = useWindowDimensions();
+
   function getStepProps(offset: number) {
     const target = values[values.indexOf(value) + offset];
     return target === undefined
@@ -21,14 +25,23 @@ export function Stepper({label, value, values, onChange}: NumberInputProps) {
   }
 
   return (
-    <View style={[commonStyles.pill, styles.stepper]}>
+    <View
+      style={[
+        commonStyles.pill,
+        styles.stepper,
+        {flexBasis: MIN_WIDTH * fontScale},
+      ]}>
       <IconButton
         isPlain
         label={`Decrease ${label.toLowerCase()}`}
         icon={MinusIcon}
         {...getStepProps(-1)}
       />
-      <AppText tone="secondary" aria-live="polite">
+      <AppText
+        variant="caption"
+        tone="secondary"
+        aria-live="polite"
+        style={[commonStyles.fill, commonStyles.centerText]}>
         {label} <AppText variant="heading">{value}</AppText>
       </AppText>
       <IconButton
@@ -46,6 +59,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    flexShrink: 1,
   },
 });

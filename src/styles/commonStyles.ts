@@ -12,6 +12,8 @@ export const commonStyles = StyleSheet.create({
   fill: {flex: 1},
   grow: {flexGrow: 1},
   shrink: {flexShrink: 1},
+  /** Shares a row equally. Unlike `fill`, it keeps its content height in a column. */
+  equalWidth: {width: '100%', flexShrink: 1},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   mediaRow: {flexDirection: 'row', alignItems: 'center', gap: 12},
   wrapRow: {

@@ -39,7 +39,7 @@ export const sizes = {
   smallIcon: 16,
   tabBar: 70,
   maxContentWidth: 760,
-  maxOverlayWidth: 480,
+  maxOverlayWidth: 520,
 };
 
 /** Headers do not scroll, so they must leave space for the content. */

@@ -15,9 +15,8 @@ import {getUserMessage} from '../../services/errors';
 import {commonStyles} from '../../styles/commonStyles';
 import {getTitleHue} from '../../styles/titleHue';
 import {
-  formatCount,
+  formatInteger,
   formatTitleWithEpisode,
-  joinDetails,
   SOURCE_NAMES,
 } from '../../text/format';
 import type {LanguageTag} from '../../types/language';
@@ -57,10 +56,7 @@ export function FileDetail({file, targetLang}: FileDetailProps) {
       header={
         <ScreenHeader
           title={formatTitleWithEpisode(file)}
-          detail={joinDetails(
-            describeFile(file),
-            formatCount(file.cueCount, 'cue'),
-          )}
+          detail={describeFile(file)}
           trailing={
             <IconButton
               label="Delete"
@@ -99,7 +95,10 @@ export function FileDetail({file, targetLang}: FileDetailProps) {
         )}
         <MetadataCard
           release={file.release}
-          fields={{Source: SOURCE_NAMES[file.sourceId]}}
+          fields={{
+            Source: SOURCE_NAMES[file.sourceId],
+            Cues: formatInteger(file.cueCount),
+          }}
         />
         {preview.isPending && <SkeletonRows label="Loading preview" />}
         {preview.data && <CuePreview file={file} cues={preview.data} />}

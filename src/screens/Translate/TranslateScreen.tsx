@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
 import {ArrowRightIcon, TranslationIcon} from '../../components/icons';
 import {Notice} from '../../components/Notice';
@@ -20,6 +20,9 @@ import {ScreenHeader} from '../shared/ScreenHeader';
 import {LanguagePicker} from './LanguagePicker';
 import {TranslationControls} from './TranslationControls';
 
+/** With larger text, two language names do not fit side by side. */
+const MAX_ROW_FONT_SCALE = 1.3;
+
 export function TranslateScreen({route}: ScreenProps<'Translate'>) {
   const {fileId, targetLang} = route.params;
   return (
@@ -38,6 +41,7 @@ function TranslateForm({file, initialTarget}: TranslateFormProps) {
   const navigation = useNavigation<StackNavigation>();
   const languages = useLanguagePair(file, initialTarget);
   const {sourceLang, targetLang} = languages;
+  const hasLargeText = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
   const sourceName = getLanguageName(sourceLang);
 
   useJobOutcome(job => {
@@ -79,7 +83,7 @@ function TranslateForm({file, initialTarget}: TranslateFormProps) {
     <Screen header={<ScreenHeader title="Translate" />}>
       <ScrollContent>
         <FileSummary file={file} />
-        <View style={styles.languages}>
+        <View style={hasLargeText ? commonStyles.stack : styles.languages}>
           {file.language === UNKNOWN_LANGUAGE.tag ? (
             <LanguagePicker
               label="Source language"
@@ -89,7 +93,7 @@ function TranslateForm({file, initialTarget}: TranslateFormProps) {
               onChange={languages.setSourceLang}
             />
           ) : (
-            <View accessible style={commonStyles.fill}>
+            <View accessible style={commonStyles.equalWidth}>
               <ValueTile
                 caption="From"
                 value={sourceName}
@@ -97,9 +101,11 @@ function TranslateForm({file, initialTarget}: TranslateFormProps) {
               />
             </View>
           )}
-          <View style={styles.arrow}>
-            <ArrowRightIcon size={sizes.icon} color={colors.secondary} />
-          </View>
+          {!hasLargeText && (
+            <View style={styles.arrow}>
+              <ArrowRightIcon size={sizes.icon} color={colors.secondary} />
+            </View>
+          )}
           <LanguagePicker
             label="Target language"
             caption="To"

@@ -24,7 +24,7 @@ interface LanguageSheetProps {
   availableTags?: readonly LanguageTag[];
   counts?: LanguageCounts;
   confirmLabel: string;
-  /** Rendered above the buttons. */
+  /** Rendered before the buttons. */
   children?: ReactNode;
   /** Called on every change, so that closing the sheet loses nothing. */
   onChange(selection: LanguageTag[]): void;
@@ -92,16 +92,25 @@ export function LanguageSheet({
       onClose={onClose}
       footer={
         <>
-          <Button
-            label="Reset"
-            onPress={() => changeSelection(defaultSelection)}
-          />
-          <Button
-            label={confirmLabel}
-            variant="confirm"
-            onPress={onClose}
-            style={commonStyles.grow}
-          />
+          {children && <View style={commonStyles.grow}>{children}</View>}
+          <View
+            style={[
+              commonStyles.wrapRow,
+              commonStyles.grow,
+              commonStyles.shrink,
+            ]}>
+            <Button
+              label="Reset"
+              onPress={() => changeSelection(defaultSelection)}
+              style={commonStyles.grow}
+            />
+            <Button
+              label={confirmLabel}
+              variant="confirm"
+              onPress={onClose}
+              style={commonStyles.grow}
+            />
+          </View>
         </>
       }>
       <TextField
@@ -129,7 +138,6 @@ export function LanguageSheet({
           }
         />
       </View>
-      {children}
     </Sheet>
   );
 }
