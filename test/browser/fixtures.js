@@ -8,7 +8,7 @@ export {expect};
 export const test = base.extend({
   expectedConsoleMessage: [undefined, {option: true}],
 
-  async app({page, expectedConsoleMessage}, use) {
+  async app({page, expectedConsoleMessage}, provideFixture) {
     const messages = [];
     page.on('pageerror', error => messages.push(String(error)));
     page.on('console', message => {
@@ -18,7 +18,7 @@ export const test = base.extend({
     });
     const app = new AppDriver(page);
     await app.openApp();
-    await use(app);
+    await provideFixture(app);
     expect(
       messages.filter(text => !expectedConsoleMessage?.test(text)),
     ).toEqual([]);

@@ -18,9 +18,9 @@ export const ENGLISH_SUBTITLE = {
 
 export const test = base.extend({
   /** Starts an add-on server and saves its address under each of `connectionNames`. */
-  async connectAddon({app}, use) {
+  async connectAddon({app}, provideFixture) {
     const servers = [];
-    await use(async (connectionNames, options) => {
+    await provideFixture(async (connectionNames, options) => {
       const server = await startAddonServer({titles: [DUNE], ...options});
       servers.push(server);
       for (const name of connectionNames) {

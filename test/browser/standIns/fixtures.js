@@ -4,9 +4,9 @@ import {test as base, expect} from '../fixtures';
 export {expect};
 
 export const test = base.extend({
-  async app({app}, use) {
+  async app({app}, provideFixture) {
     await app.setScenario(NO_DELAYS);
-    await use(app);
+    await provideFixture(app);
   },
 });
 
