@@ -4,7 +4,7 @@ import type {Segment} from './segments';
 import type {Sentence} from './sentences';
 import {
   countClauseBreaks,
-  getWordSeparator,
+  joinTexts,
   measureWidth,
   partitionWords,
   splitWords,
@@ -42,9 +42,8 @@ export function joinSentence(
   sentence: Sentence,
   language: LanguageTag,
 ): string {
-  const text = splitEllipses(sentence)
-    .reduce((joined, {body}) => joined + getWordSeparator(joined) + body, '')
-    .replace(/\s+/g, ' ');
+  const bodies = splitEllipses(sentence).map(({body}) => body);
+  const text = joinTexts(bodies).replace(/\s+/g, ' ');
   return isUppercase(sentence) ? toSentenceCase(text, language) : text;
 }
 

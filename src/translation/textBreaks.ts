@@ -34,6 +34,13 @@ export function getWordSeparator(text: string): string {
   return text === '' || CJK_CHARACTER.test(text.slice(-1)) ? '' : ' ';
 }
 
+export function joinTexts(texts: readonly string[]): string {
+  return texts.reduce(
+    (joined, text) => joined + getWordSeparator(joined) + text,
+    '',
+  );
+}
+
 /**
  * Splits `text` wherever a line or a cue may end. Each word keeps its trailing
  * spaces. In an unspaced script a word is one character cluster.

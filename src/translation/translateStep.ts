@@ -3,32 +3,39 @@ import type {RouteStep} from '../services/ModelStore';
 import type {Translator} from '../services/Translator';
 import {cleanModelOutput} from './modelOutput';
 import type {Sentence} from './sentences';
+import {joinTexts, measureWidth, splitEvenly} from './textBreaks';
 import {forEachInSlices} from './timeSlices';
 
 export type TranslationStep = Pick<RouteStep, 'sourceLang' | 'targetLang'>;
 
-/** A sentence and its context in one language of the route. */
-export interface SentenceText {
-  sentence: Sentence;
+interface ModelInput {
   text: string;
   context: string;
+}
+
+/** A sentence and its context in one language of the route. */
+export interface SentenceText extends ModelInput {
+  sentence: Sentence;
 }
 
 interface StepOptions {
   step: TranslationStep;
   translator: Translator;
   signal?: AbortSignal;
-  onSentenceTranslated(): void;
+  onSentenceTranslated?(): void;
 }
 
 /** Holds a whole film, so that the engine can sort and batch all of its sentences. */
 export const MAX_PENDING_CALLS = 4000;
 
+/** The halves of narrower text are too short to translate on their own. */
+const MIN_RETRY_WIDTH = 40;
+
 /** Issues all calls in one tick. An abort or the first failure cancels the remaining calls. */
 async function translateConcurrently(
-  inputs: readonly SentenceText[],
+  inputs: readonly ModelInput[],
   {step, translator, signal, onSentenceTranslated}: StepOptions,
-): Promise<{input: SentenceText; output: string}[]> {
+): Promise<{input: ModelInput; output: string}[]> {
   throwIfAborted(signal);
   const controller = new AbortController();
   const abortCalls = () => controller.abort();
@@ -46,7 +53,7 @@ async function translateConcurrently(
       controller.signal,
     );
     throwIfAborted(controller.signal);
-    onSentenceTranslated();
+    onSentenceTranslated?.();
     return {input, output};
   });
   try {
@@ -59,6 +66,57 @@ async function translateConcurrently(
   }
 }
 
+/** Returns no halves when `input` cannot be split. */
+function splitInHalf({text, context}: ModelInput): ModelInput[] {
+  const width = measureWidth(text);
+  const halves = splitEvenly(text, 2, width / 4);
+  return width >= MIN_RETRY_WIDTH && halves.length === 2
+    ? halves.map(half => ({text: half.trim(), context}))
+    : [];
+}
+
+/**
+ * Returns the usable translations of `inputs`. Models fail mostly on long input,
+ * so unusable output is retried in halves. A half that still fails keeps its text.
+ */
+async function translateWithRetries(
+  inputs: readonly ModelInput[],
+  options: StepOptions,
+): Promise<Map<ModelInput, string>> {
+  const translations = new Map<ModelInput, string>();
+  const retries = new Map<ModelInput, ModelInput[]>();
+  for (let start = 0; start < inputs.length; start += MAX_PENDING_CALLS) {
+    const window = inputs.slice(start, start + MAX_PENDING_CALLS);
+    await forEachInSlices(
+      await translateConcurrently(window, options),
+      ({input, output}) => {
+        const text = cleanModelOutput(output, input.text);
+        if (text === undefined) {
+          retries.set(input, splitInHalf(input));
+        } else {
+          translations.set(input, text);
+        }
+      },
+      options.signal,
+    );
+  }
+  if (retries.size === 0) {
+    return translations;
+  }
+
+  const halfTranslations = await translateWithRetries(
+    [...retries.values()].flat(),
+    {...options, onSentenceTranslated: undefined},
+  );
+  for (const [input, halves] of retries) {
+    if (halves.some(half => halfTranslations.has(half))) {
+      const texts = halves.map(half => halfTranslations.get(half) ?? half.text);
+      translations.set(input, joinTexts(texts));
+    }
+  }
+  return translations;
+}
+
 /**
  * Translates `inputs` along one step and omits those with unusable output. The
  * context of each result is its neighbouring result, for use by the next step.
@@ -67,20 +125,11 @@ export async function translateStep(
   inputs: readonly SentenceText[],
   options: StepOptions,
 ): Promise<SentenceText[]> {
-  const results: {sentence: Sentence; text: string}[] = [];
-  for (let start = 0; start < inputs.length; start += MAX_PENDING_CALLS) {
-    const window = inputs.slice(start, start + MAX_PENDING_CALLS);
-    await forEachInSlices(
-      await translateConcurrently(window, options),
-      ({input, output}) => {
-        const text = cleanModelOutput(output, input.text);
-        if (text !== undefined) {
-          results.push({sentence: input.sentence, text});
-        }
-      },
-      options.signal,
-    );
-  }
+  const translations = await translateWithRetries(inputs, options);
+  const results = inputs.flatMap(input => {
+    const text = translations.get(input);
+    return text === undefined ? [] : [{sentence: input.sentence, text}];
+  });
   return results.map(({sentence, text}, index) => {
     const neighbor = results[index - 1] ?? results[index + 1];
     return {sentence, text, context: neighbor?.text ?? ''};

@@ -62,6 +62,34 @@ describe('two steps', () => {
   });
 });
 
+describe('retries after unusable output', () => {
+  const source = createSrt(
+    'If the fog has lifted by noon,',
+    'we sail for the islands.',
+  );
+
+  test('translates the halves of a long sentence', async () => {
+    const outputs = {
+      'If the fog has lifted by noon,': 'Si la brume se lève à midi,',
+      'we sail for the islands.': 'on part vers les îles.',
+    };
+    const {texts} = await translateSource(source, {
+      translate: text => outputs[text] ?? '',
+    });
+    expect(texts).toEqual(Object.values(outputs));
+  });
+
+  test('keeps the source text of a half that fails', async () => {
+    const translate = text =>
+      text.startsWith('we') ? 'on part vers les îles.' : '';
+    const {texts} = await translateSource(source, {translate});
+    expect(texts).toEqual([
+      'If the fog has lifted by noon,',
+      'on part vers les îles.',
+    ]);
+  });
+});
+
 describe('scheduling', () => {
   test('issues calls in bounded windows, each in one tick', async () => {
     const batchSizes = [];
