@@ -10,6 +10,7 @@ IR_VERSION = 8
 OPSETS = [helper.make_opsetid("", 17), helper.make_opsetid(RUNTIME_DOMAIN, 1)]
 SOURCE_SHAPE = ["batch_size", "encoder_sequence_length"]
 STEP_SHAPE = ["batch_size", 1]
+ARGMAX_BLOCK_SIZE = 256
 
 
 def create_encoder(release: MarianRelease) -> ModelProto:
@@ -55,7 +56,7 @@ def create_decoder(release: MarianRelease) -> ModelProto:
         hidden = builder.add_ffn(f"decoder_l{index + 1}_ffn", hidden)
     output_bias = builder.weights["decoder_ff_logit_out_b"]
     builder.add_quantized_product(hidden, embeddings, output_bias, output="logits")
-    builder.add_node("ArgMax", "logits", axis=2, keepdims=0, output="next_token_ids")
+    add_argmax(builder, "logits", output="next_token_ids")
 
     inputs = [
         declare_integers("input_ids", STEP_SHAPE),
@@ -73,13 +74,32 @@ def create_decoder(release: MarianRelease) -> ModelProto:
 
 
 def create_builder(release: MarianRelease) -> GraphBuilder:
-    """Appends the pad token, whose zero embedding is Marian's start of decoding.
-    The output bias excludes that token and, as Marian does, the unknown token."""
-    embeddings = np.pad(release.weights["Wemb"], ((0, 1), (0, 0)))
-    output_bias = np.pad(release.weights["decoder_ff_logit_out_b"], ((0, 0), (0, 1)))
-    output_bias[0, [release.vocabulary.index(UNKNOWN_TOKEN), -1]] = MASKED_SCORE
+    """Pads the vocabulary to a multiple of ARGMAX_BLOCK_SIZE. The first added id is
+    the pad token, whose zero embedding is Marian's start of decoding. The output
+    bias excludes the added ids and, as Marian does, the unknown token."""
+    token_count = len(release.vocabulary)
+    padding = (0, ARGMAX_BLOCK_SIZE - token_count % ARGMAX_BLOCK_SIZE)
+    embeddings = np.pad(release.weights["Wemb"], (padding, (0, 0)))
+    output_bias = np.pad(release.weights["decoder_ff_logit_out_b"], ((0, 0), padding))
+    output_bias[0, token_count:] = MASKED_SCORE
+    output_bias[0, release.vocabulary.index(UNKNOWN_TOKEN)] = MASKED_SCORE
     overrides = {"Wemb": embeddings, "decoder_ff_logit_out_b": output_bias}
     return GraphBuilder(release.options, release.weights | overrides)
+
+
+def add_argmax(builder: GraphBuilder, logits: str, output: str) -> None:
+    """Finds the best block, then the best id in it. ONNX Runtime vectorises
+    ReduceMax but not ArgMax, so this is faster than one ArgMax over all logits."""
+    shape = builder.add_integers([0, -1, ARGMAX_BLOCK_SIZE])
+    blocks = builder.add_node("Reshape", logits, shape)
+    block_maxima = builder.add_node("ReduceMax", blocks, axes=[2], keepdims=0)
+    block_index = builder.add_node("ArgMax", block_maxima, axis=1)
+    block = builder.add_node("GatherND", blocks, block_index, batch_dims=1)
+    start = builder.add_node(
+        "Mul", block_index, builder.add_integers(ARGMAX_BLOCK_SIZE)
+    )
+    offset = builder.add_node("ArgMax", block, axis=1)
+    builder.add_node("Add", start, offset, output=output)
 
 
 def add_self_attention(builder: GraphBuilder, index: int, hidden: str) -> str:

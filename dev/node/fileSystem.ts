@@ -1,9 +1,9 @@
 import {createWriteStream, existsSync} from 'node:fs';
 import * as fs from 'node:fs/promises';
 import {dirname, join} from 'node:path';
-import type {Readable} from 'node:stream';
+import {Readable} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
-import axios from 'axios';
+import type {ReadableStream} from 'node:stream/web';
 import type {FileSystem} from '../../src/services/FileSystem';
 
 /** Returns a FileSystem whose paths are relative to `rootDirectory`. */
@@ -45,20 +45,19 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
     },
     async downloadFile(url, path, {onProgress, signal}) {
       const destination = await prepareDestination(path);
-      const {data, headers, status} = await axios.get<Readable>(url, {
-        responseType: 'stream',
+      const {body, headers, status} = await fetch(url, {
         headers: {'Accept-Encoding': 'identity'},
-        validateStatus: null,
         signal,
       });
-      const contentLength = headers['content-length'];
+      const chunks = Readable.from((body as ReadableStream | null) ?? []);
+      const contentLength = headers.get('Content-Length');
       const totalBytes = contentLength ? Number(contentLength) : undefined;
       let receivedBytes = 0;
-      data.on('data', (chunk: Buffer) => {
+      chunks.on('data', (chunk: Uint8Array) => {
         receivedBytes += chunk.length;
         onProgress(receivedBytes, totalBytes);
       });
-      await pipeline(data, createWriteStream(destination));
+      await pipeline(chunks, createWriteStream(destination));
       return {statusCode: status, totalBytes};
     },
   };

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {
-  MAX_BATCH_LENGTH,
+  MAX_BATCH_TOKENS,
   MAX_BATCH_ROWS,
   planBatches,
 } from '../../src/translation/engine/planBatches';
@@ -23,7 +23,7 @@ test('keeps every batch within the limits', () => {
       const oversizedBatches = planLengths(lengths).filter(
         batch =>
           batch.length > MAX_BATCH_ROWS ||
-          batch.length * Math.max(...batch) > MAX_BATCH_LENGTH,
+          batch.length * Math.max(...batch) > MAX_BATCH_TOKENS,
       );
       expect(oversizedBatches).toEqual([]);
     }),
@@ -32,7 +32,7 @@ test('keeps every batch within the limits', () => {
 
 test('alternates short and long batches', () => {
   const [first, second, third, fourth] = [1, 2, 3, 4].map(
-    offset => MAX_BATCH_LENGTH + offset,
+    offset => MAX_BATCH_TOKENS + offset,
   );
   expect(planLengths([third, first, fourth, second])).toEqual([
     [first],

@@ -1,5 +1,6 @@
 import {AbortError} from '../../services/abort';
 import type {LanguageTag} from '../../types/language';
+import {forEachInSlices} from '../timeSlices';
 import {decodeBatch, type BatchRow, type Network} from './decodeBatch';
 import type {MarianTokenizer} from './MarianTokenizer';
 import {ModelError} from './ModelError';
@@ -31,10 +32,14 @@ export class MarianModel {
     signal?: AbortSignal,
   ): Promise<void> {
     try {
-      // Planning by character count defers tokenisation, which is slow on Hermes, to each batch.
-      for (const batch of planBatches(requests, ({text}) => text.length)) {
-        const rows = batch.map(request => this.createRow(request, targetLang));
-        await decodeBatch(this.network, rows, signal);
+      const rows: BatchRow[] = [];
+      await forEachInSlices(
+        requests,
+        request => rows.push(this.createRow(request, targetLang)),
+        signal,
+      );
+      for (const batch of planBatches(rows, row => row.sourceIds.length)) {
+        await decodeBatch(this.network, batch, signal);
       }
     } catch (error) {
       throw error instanceof AbortError

@@ -17,8 +17,8 @@ import {
 } from './modelFiles';
 
 const SESSION_OPTIONS: InferenceSession.SessionOptions = {
-  // A memory pattern is cached per input shape, and the shapes change at every step.
-  enableMemPattern: false,
+  // Tensor shapes change at every step, so the arena adds memory and saves no time.
+  enableCpuMemArena: false,
 };
 
 /** Loads the downloaded model `lang`. Rejects with ModelError. */

@@ -1,5 +1,5 @@
 /** Limits the padded size of a batch, and so the memory of its attention cache. */
-export const MAX_BATCH_LENGTH = 3000;
+export const MAX_BATCH_TOKENS = 768;
 export const MAX_BATCH_ROWS = 64;
 
 /** Returns the first, the last, the second, the second to last, and so on. */
@@ -17,17 +17,17 @@ function interleaveEnds<Item>(items: readonly Item[]): Item[] {
  */
 export function planBatches<Item>(
   items: readonly Item[],
-  getLength: (item: Item) => number,
+  getTokenCount: (item: Item) => number,
 ): Item[][] {
   const sortedItems = [...items].sort(
-    (left, right) => getLength(left) - getLength(right),
+    (left, right) => getTokenCount(left) - getTokenCount(right),
   );
   const batches: Item[][] = [];
   for (const item of sortedItems) {
     const batch = batches.at(-1);
     const maxRows = Math.min(
       MAX_BATCH_ROWS,
-      MAX_BATCH_LENGTH / getLength(item),
+      MAX_BATCH_TOKENS / getTokenCount(item),
     );
     if (batch && batch.length + 1 <= maxRows) {
       batch.push(item);
