@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {ContentList} from '../../components/ContentList';
 import {Poster} from '../../components/Poster';
@@ -16,6 +16,7 @@ import {getTitleHue} from '../../styles/titleHue';
 import {formatEpisode, joinDetails, KIND_NAMES} from '../../text/format';
 import type {ScreenProps} from '../../types/navigation';
 import type {SubtitleResult} from '../../types/subtitle';
+import type {EpisodeRef} from '../../types/title';
 import {EpisodeInputs} from '../shared/EpisodeInputs';
 import {Screen} from '../shared/Screen';
 import {ScreenHeader} from '../shared/ScreenHeader';
@@ -28,9 +29,8 @@ import {ResultsPlaceholder} from './ResultsPlaceholder';
 const MIN_HEIGHT_FOR_FIXED_CONTROLS = 640;
 
 export function ResultsScreen({navigation, route}: ScreenProps<'Results'>) {
-  const {title, releaseGroup} = route.params;
+  const {title, episode, releaseGroup} = route.params;
   const {stores} = useCore();
-  const [episode, setEpisode] = useState(route.params.episode);
   const filter = useLanguageFilter();
   const search = useSubtitleResults(title.id, episode, filter.selection);
   const filtered = useFilteredResults(search.results, filter.selection);
@@ -41,6 +41,10 @@ export function ResultsScreen({navigation, route}: ScreenProps<'Results'>) {
   useEffect(() => {
     saveRecentTitle(stores, title, episode).catch(showErrorToast);
   }, [stores, title, episode]);
+
+  function setEpisode(nextEpisode: EpisodeRef) {
+    navigation.setParams({episode: nextEpisode});
+  }
 
   function renderRow({item: result}: {item: SubtitleResult}) {
     const targetLang = filter.translation?.targetLang;

@@ -38,8 +38,13 @@ export function RecentRow({recent, isEditing, onRemove}: RecentRowProps) {
     title.year,
     formatEpisode(savedEpisode) || KIND_NAMES[title.kind],
   );
-  const openResults = (episode?: EpisodeRef) =>
-    navigation.navigate('Results', {title, episode});
+
+  function openResults(episode?: EpisodeRef) {
+    // The next episode can resolve after the viewer has opened another title.
+    if (navigation.isFocused()) {
+      navigation.navigate('Results', {title, episode});
+    }
+  }
 
   return (
     <View style={[commonStyles.mediaCard, commonStyles.wrapRow, styles.card]}>

@@ -18,6 +18,22 @@ test.describe('a recent show at the end of its season', () => {
     await expectEveryRow(app, 'S2E1');
   });
 
+  test('does not replace a screen opened while its seasons load', async ({
+    app,
+    page,
+  }) => {
+    await app.getButton(RECENT_LABEL).waitFor();
+    await app.openApp();
+    await app.setScenario({seasons: 'slow'});
+    await app.pressButton(/^Next episode/);
+    await app.searchTitle('dune');
+    await expect(page.getByLabel('Next episode')).toHaveAttribute(
+      'aria-busy',
+      'false',
+    );
+    await expect(app.getText('Exact matches')).toBeVisible();
+  });
+
   test('is removed by a long press', async ({app}) => {
     await app.longPressItem(app.getButton(RECENT_LABEL));
     await expect(app.getText('Search a movie or show to begin.')).toBeVisible();
