@@ -177,6 +177,7 @@ export class TranslationQueue {
         release: `${file.release}.${job.targetLang}`,
         origin: 'translated',
         parentFileId: file.id,
+        untranslatedCueCount: document.untranslatedCueCount,
       },
       document,
     );

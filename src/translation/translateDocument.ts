@@ -1,3 +1,4 @@
+import differenceBy from 'lodash/differenceBy';
 import {getLanguage} from '../languages/languages';
 import {throwIfAborted} from '../services/abort';
 import type {Translator} from '../services/Translator';
@@ -25,6 +26,11 @@ export interface TranslateDocumentOptions {
   signal?: AbortSignal;
   /** `doneCues` increases across all steps and ends at the document's cue count. */
   onProgress?(doneCues: number): void;
+}
+
+export interface TranslatedDocument extends SubtitleDocument {
+  /** Count of the cues with a sentence that the model failed to translate, wholly or in part. */
+  untranslatedCueCount: number;
 }
 
 /** Returns the cues that have text to translate. */
@@ -56,7 +62,12 @@ async function extractSentences(
     await groupSentences(cues, signal),
     sentence => {
       const text = joinSentence(sentence, language);
-      sentences.push({sentence, text, context: sentence.context});
+      sentences.push({
+        sentence,
+        text,
+        context: sentence.context,
+        isComplete: true,
+      });
     },
     signal,
   );
@@ -133,6 +144,19 @@ async function assembleDocument(
   return {...document, cues};
 }
 
+function countUntranslatedCues(
+  sentences: readonly SentenceText[],
+  translations: readonly SentenceText[],
+): number {
+  const failedSentences = differenceBy(
+    sentences,
+    translations.filter(({isComplete}) => isComplete),
+    ({sentence}) => sentence,
+  );
+  const fragments = failedSentences.flatMap(({sentence}) => sentence.fragments);
+  return new Set(fragments.map(({cue}) => cue)).size;
+}
+
 /**
  * Returns a copy of `document` in which only the text of cues differs. Rejects
  * with AbortError or with the translator's first error.
@@ -140,7 +164,7 @@ async function assembleDocument(
 export async function translateDocument(
   document: SubtitleDocument,
   options: TranslateDocumentOptions,
-): Promise<SubtitleDocument> {
+): Promise<TranslatedDocument> {
   const {steps, signal, onProgress} = options;
   const sourceLang = steps[0]?.sourceLang;
   const targetLang = steps[steps.length - 1]?.targetLang;
@@ -161,5 +185,8 @@ export async function translateDocument(
   );
   throwIfAborted(signal);
   onProgress?.(cueCount);
-  return result;
+  return {
+    ...result,
+    untranslatedCueCount: countUntranslatedCues(sentences, translations),
+  };
 }

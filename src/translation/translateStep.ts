@@ -13,8 +13,14 @@ interface ModelInput {
   context: string;
 }
 
+interface Translation {
+  text: string;
+  /** False when part of `text` is still in an earlier language of the route. */
+  isComplete: boolean;
+}
+
 /** A sentence and its context in one language of the route. */
-export interface SentenceText extends ModelInput {
+export interface SentenceText extends ModelInput, Translation {
   sentence: Sentence;
 }
 
@@ -82,8 +88,8 @@ function splitInHalf({text, context}: ModelInput): ModelInput[] {
 async function translateWithRetries(
   inputs: readonly ModelInput[],
   options: StepOptions,
-): Promise<Map<ModelInput, string>> {
-  const translations = new Map<ModelInput, string>();
+): Promise<Map<ModelInput, Translation>> {
+  const translations = new Map<ModelInput, Translation>();
   const retries = new Map<ModelInput, ModelInput[]>();
   for (let start = 0; start < inputs.length; start += MAX_PENDING_CALLS) {
     const window = inputs.slice(start, start + MAX_PENDING_CALLS);
@@ -94,7 +100,7 @@ async function translateWithRetries(
         if (text === undefined) {
           retries.set(input, splitInHalf(input));
         } else {
-          translations.set(input, text);
+          translations.set(input, {text, isComplete: true});
         }
       },
       options.signal,
@@ -110,8 +116,15 @@ async function translateWithRetries(
   );
   for (const [input, halves] of retries) {
     if (halves.some(half => halfTranslations.has(half))) {
-      const texts = halves.map(half => halfTranslations.get(half) ?? half.text);
-      translations.set(input, joinTexts(texts));
+      const texts = halves.map(
+        half => halfTranslations.get(half)?.text ?? half.text,
+      );
+      translations.set(input, {
+        text: joinTexts(texts),
+        isComplete: halves.every(
+          half => halfTranslations.get(half)?.isComplete,
+        ),
+      });
     }
   }
   return translations;
@@ -127,11 +140,15 @@ export async function translateStep(
 ): Promise<SentenceText[]> {
   const translations = await translateWithRetries(inputs, options);
   const results = inputs.flatMap(input => {
-    const text = translations.get(input);
-    return text === undefined ? [] : [{sentence: input.sentence, text}];
+    const translation = translations.get(input);
+    if (!translation) {
+      return [];
+    }
+    const isComplete = input.isComplete && translation.isComplete;
+    return {sentence: input.sentence, text: translation.text, isComplete};
   });
-  return results.map(({sentence, text}, index) => {
+  return results.map((result, index) => {
     const neighbor = results[index - 1] ?? results[index + 1];
-    return {sentence, text, context: neighbor?.text ?? ''};
+    return {...result, context: neighbor?.text ?? ''};
   });
 }

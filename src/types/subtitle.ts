@@ -40,6 +40,7 @@ export const subtitleFileSchema = z.object({
   parentFileId: z.string().optional(),
   createdAt: z.iso.datetime(),
   posterUrl: z.string().nullish(),
+  untranslatedCueCount: z.number().int().optional(),
 });
 
 export type SubtitleFile = z.infer<typeof subtitleFileSchema>;

@@ -113,6 +113,22 @@ test('a translator error fails the job with its cause', async () => {
   ]);
 });
 
+test.each([
+  ['no sentence', /^$/, 0],
+  ['a short sentence', /ferry/, 1],
+  ['part of a sentence that spans three cues', /lighthouse/, 3],
+])(
+  'untranslatedCueCount is stored when %s fails',
+  async (_description, failingText, expected) => {
+    vi.spyOn(core.services.translator, 'translate').mockImplementation(
+      async text => (failingText.test(text) ? '' : text),
+    );
+    expect((await translateFile(core, file)).untranslatedCueCount).toBe(
+      expected,
+    );
+  },
+);
+
 test('the model is released once, when the queue empties', async () => {
   const releaseModel = vi.spyOn(core.services.translator, 'releaseModel');
   const unblockTranslator = await startBlockedJob();

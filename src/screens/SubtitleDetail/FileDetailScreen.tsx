@@ -15,6 +15,7 @@ import {getUserMessage} from '../../services/errors';
 import {commonStyles} from '../../styles/commonStyles';
 import {getTitleHue} from '../../styles/titleHue';
 import {
+  formatCount,
   formatInteger,
   formatTitleWithEpisode,
   SOURCE_NAMES,
@@ -73,6 +74,12 @@ export function FileDetail({file, targetLang}: FileDetailProps) {
             message="Machine translation. Review names, slang and idioms before you rely on it."
           />
         )}
+        {file.untranslatedCueCount ? (
+          <Notice
+            tone="warning"
+            message={`The model couldn’t translate everything. Some original text remains in ${formatCount(file.untranslatedCueCount, 'cue')}.`}
+          />
+        ) : null}
         {preview.isError ? (
           <Notice tone="error" message={getUserMessage(preview.error)} />
         ) : (

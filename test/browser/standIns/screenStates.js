@@ -1,5 +1,8 @@
 import {downloadMatrixRelease, selectOnlyLanguage} from '../steps';
 
+const EMPTY_TRANSLATOR_MODULE = `export const createTranslatorStandIn = () =>
+  ({translate: async () => '', releaseModel: async () => {}});`;
+
 const openMatrix = app => app.pickFirstMatch('the matrix');
 
 async function startLongTranslation(app) {
@@ -166,6 +169,20 @@ export const SCREEN_STATES = {
       await app.startTranslation('French');
     },
     text: 'Machine translation',
+  },
+  'incomplete translation': {
+    async steps(app) {
+      await app.page.route(/standIns\/translator\.ts/, route =>
+        route.fulfill({
+          contentType: 'text/javascript',
+          body: EMPTY_TRANSLATOR_MODULE,
+        }),
+      );
+      await app.page.reload();
+      await downloadMatrixRelease(app);
+      await app.startTranslation('French');
+    },
+    text: 'Some original text remains in 8 cues',
   },
   'right-to-left preview': {
     async steps(app) {
