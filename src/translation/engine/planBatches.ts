@@ -1,5 +1,5 @@
 /** Limits the padded size of a batch, and so the memory of its attention cache. */
-export const MAX_BATCH_TOKENS = 768;
+export const MAX_BATCH_TOKENS = 512;
 export const MAX_BATCH_ROWS = 64;
 
 /** Returns the first, the last, the second, the second to last, and so on. */
