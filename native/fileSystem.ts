@@ -46,19 +46,8 @@ async function getFileSize(path: string): Promise<number> {
   return size;
 }
 
-async function readBytes(
-  path: string,
-  offset: number,
-  length: number,
-): Promise<Uint8Array> {
-  const byteCount = Math.min(length, (await getFileSize(path)) - offset);
-  // Android rejects a read at the end of the file. iOS treats length 0 as unlimited.
-  if (byteCount <= 0) {
-    return new Uint8Array();
-  }
-  return fromBase64(
-    await RNFS.read(resolveStoragePath(path), byteCount, offset, 'base64'),
-  );
+export async function readFile(path: string): Promise<Uint8Array> {
+  return fromBase64(await RNFS.readFile(resolveStoragePath(path), 'base64'));
 }
 
 async function deletePath(path: string): Promise<void> {
@@ -132,20 +121,8 @@ async function downloadFile(
 
 export const fileSystem: FileSystem = {
   // The library's own UTF-8 codec throws on a lone surrogate or an invalid byte.
-  async readText(path) {
-    const base64 = await RNFS.readFile(resolveStoragePath(path), 'base64');
-    return utf8toStringLoose(fromBase64(base64));
-  },
+  readText: async path => utf8toStringLoose(await readFile(path)),
   writeText: (path, text) => writeFile(path, utf8fromStringLoose(text)),
-  readBytes,
-  async writeBytes(path, offset, bytes) {
-    await RNFS.write(
-      resolveStoragePath(path),
-      toBase64(bytes),
-      offset,
-      'base64',
-    );
-  },
   async moveFile(sourcePath, destinationPath) {
     await createParentDirectory(destinationPath);
     await RNFS.moveFile(

@@ -2,7 +2,7 @@ import Share from 'react-native-share';
 import uuid from 'react-native-uuid';
 import type {SharedFile} from '../src/services/Device';
 import {TEMP_DIRECTORY} from '../src/services/FileSystem';
-import {fileSystem, resolveStoragePath, writeFile} from './fileSystem';
+import {readFile, resolveStoragePath, writeFile} from './fileSystem';
 
 /** The only directory that Android's FileProvider exposes: see res/xml/file_provider_paths.xml. */
 const SHARE_DIRECTORY = `${TEMP_DIRECTORY}/share`;
@@ -18,8 +18,7 @@ export async function shareFile({
   mimeType,
 }: SharedFile): Promise<void> {
   const copyDirectory = `${SHARE_DIRECTORY}/${uuid.v4()}`;
-  const bytes = await fileSystem.readBytes(path, 0, Infinity);
-  await writeFile(`${copyDirectory}/${fileName}`, bytes);
+  await writeFile(`${copyDirectory}/${fileName}`, await readFile(path));
 
   const directoryUrl = encodeURI(`file://${resolveStoragePath(copyDirectory)}`);
   await Share.open({

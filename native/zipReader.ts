@@ -3,7 +3,12 @@ import uuid from 'react-native-uuid';
 import {listContents, unzip} from 'react-native-zip-archive';
 import type {ArchiveEntry, ZipReader} from '../src/services/Device';
 import {TEMP_DIRECTORY} from '../src/services/FileSystem';
-import {fileSystem, resolveStoragePath, writeFile} from './fileSystem';
+import {
+  fileSystem,
+  readFile,
+  resolveStoragePath,
+  writeFile,
+} from './fileSystem';
 
 /** The library reads only from disk, so `archive` is saved for the duration of `operation`. */
 async function runWithArchiveFile<Result>(
@@ -75,7 +80,7 @@ async function extractEntry(
       `Entry "${entry.path}" has ${sizeBytes} bytes, but declares ${entry.sizeBytes}.`,
     );
   }
-  return fileSystem.readBytes(outputPath, 0, sizeBytes);
+  return readFile(outputPath);
 }
 
 export const zipReader: ZipReader = {

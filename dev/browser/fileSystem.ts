@@ -23,20 +23,6 @@ export const fileSystem: FileSystem = {
   hasFile: async path => (await get(path, blobStore)) !== undefined,
   getFileSize: async path => (await readBlob(path)).size,
 
-  async readBytes(path, offset, length) {
-    const range = (await readBlob(path)).slice(offset, offset + length);
-    return new Uint8Array(await range.arrayBuffer());
-  },
-
-  async writeBytes(path, offset, bytes) {
-    const blob = await readBlob(path);
-    await writeBlob(path, [
-      blob.slice(0, offset),
-      bytes.slice(),
-      blob.slice(offset + bytes.length),
-    ]);
-  },
-
   async moveFile(sourcePath, destinationPath) {
     await writeBlob(destinationPath, [await readBlob(sourcePath)]);
     await del(sourcePath, blobStore);

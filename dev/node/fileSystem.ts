@@ -21,15 +21,6 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
     async writeText(path, text) {
       await fs.writeFile(await prepareDestination(path), text);
     },
-    async readBytes(path, offset, length) {
-      const bytes = await fs.readFile(resolvePath(path));
-      return new Uint8Array(bytes.subarray(offset, offset + length));
-    },
-    writeBytes: (path, offset, bytes) =>
-      pipeline(
-        [bytes],
-        createWriteStream(resolvePath(path), {flags: 'r+', start: offset}),
-      ),
     async moveFile(sourcePath, destinationPath) {
       const destination = await prepareDestination(destinationPath);
       await fs.rename(resolvePath(sourcePath), destination);

@@ -22,10 +22,6 @@ export interface FileSystem {
   readText(path: string): Promise<string>;
   /** Encodes `text` as UTF-8 and replaces any existing file. */
   writeText(path: string, text: string): Promise<void>;
-  /** Reads at most `length` bytes, starting at `offset`. */
-  readBytes(path: string, offset: number, length: number): Promise<Uint8Array>;
-  /** Overwrites an existing file from `offset`. An `offset` equal to the file size appends. */
-  writeBytes(path: string, offset: number, bytes: Uint8Array): Promise<void>;
   /** Renames a file. `destinationPath` must not exist. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Deletes a file or a directory tree. A missing path is not an error. */

@@ -41,29 +41,6 @@ test('excludes the directory of a new file from iOS backups', async () => {
   );
 });
 
-test.each([
-  {offset: 1, length: 2, expected: 'bc'},
-  {offset: 2, length: 100, expected: 'cd'},
-  {offset: 4, length: 1, expected: ''},
-  {offset: 0, length: 0, expected: ''},
-])(
-  'reads $expected at offset $offset with length $length',
-  async ({offset, length, expected}) => {
-    await fileSystem.writeText(PATH, 'abcd');
-    const bytes = await fileSystem.readBytes(PATH, offset, length);
-    expect(Buffer.from(bytes).toString()).toBe(expected);
-  },
-);
-
-test.each([
-  {offset: 1, expected: 'aXYd'},
-  {offset: 4, expected: 'abcdXY'},
-])('writes bytes at offset $offset', async ({offset, expected}) => {
-  await fileSystem.writeText(PATH, 'abcd');
-  await fileSystem.writeBytes(PATH, offset, Buffer.from('XY'));
-  expect(await fileSystem.readText(PATH)).toBe(expected);
-});
-
 test('moves a file into a new directory', async () => {
   await fileSystem.writeText('temp/download', 'text');
   await fileSystem.moveFile('temp/download', PATH);

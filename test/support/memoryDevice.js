@@ -46,10 +46,6 @@ export function createMemoryDevice(disk, beforeWrite = () => {}) {
         beforeWrite();
         files.set(path, text);
       },
-      async writeBytes(path, offset, bytes) {
-        beforeWrite();
-        files.set(path, readFile(path).slice(0, offset) + Buffer.from(bytes));
-      },
       async moveFile(sourcePath, destinationPath) {
         beforeWrite();
         files.set(destinationPath, readFile(sourcePath));

@@ -36,28 +36,8 @@ export const reactNativeFs = {
   exists: async path => files.has(path),
   stat: async path => ({size: readFile(path).length}),
   readFile: async (path, encoding) => readFile(path).toString(encoding),
-  async read(path, length, position, encoding) {
-    const bytes = readFile(path);
-    if (position >= bytes.length) {
-      throw new Error(`position ${position} is past the last byte.`);
-    }
-    const end = length > 0 ? position + length : bytes.length;
-    return bytes.subarray(position, end).toString(encoding);
-  },
   async writeFile(path, contents, encoding) {
     createFile(path, Buffer.from(contents, encoding));
-  },
-  async write(path, contents, position, encoding) {
-    const original = readFile(path);
-    const bytes = Buffer.from(contents, encoding);
-    files.set(
-      path,
-      Buffer.concat([
-        original.subarray(0, position),
-        bytes,
-        original.subarray(position + bytes.length),
-      ]),
-    );
   },
   async moveFile(sourcePath, destinationPath) {
     createFile(destinationPath, readFile(sourcePath));
