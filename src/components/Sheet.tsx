@@ -9,14 +9,8 @@ import {
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {commonStyles} from '../styles/commonStyles';
-import {
-  colors,
-  MAX_HEADER_FONT_SCALE,
-  radii,
-  sizes,
-  spacing,
-} from '../styles/theme';
-import {AppText} from './AppText';
+import {colors, radii, sizes, spacing} from '../styles/theme';
+import {HeaderText} from './HeaderText';
 import {IconButton} from './IconButton';
 import {CloseIcon} from './icons';
 
@@ -58,22 +52,7 @@ export function Sheet({title, detail, onClose, children, footer}: SheetProps) {
           onAccessibilityEscape={onClose}
           style={[commonStyles.card, styles.sheet, margins]}>
           <View style={commonStyles.row}>
-            <View style={commonStyles.fill}>
-              <AppText
-                role="heading"
-                variant="title"
-                numberOfLines={3}
-                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-                {title}
-              </AppText>
-              {detail !== undefined && (
-                <AppText
-                  tone="secondary"
-                  maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-                  {detail}
-                </AppText>
-              )}
-            </View>
+            <HeaderText title={title} detail={detail} />
             <IconButton label="Close" icon={CloseIcon} onPress={onClose} />
           </View>
           {children}

@@ -42,9 +42,6 @@ export const sizes = {
   maxOverlayWidth: 520,
 };
 
-/** Headers do not scroll, so they must leave space for the content. */
-export const MAX_HEADER_FONT_SCALE = 1.4;
-
 export const fonts = {
   regular: 'Inter-Regular',
   italic: 'Inter-Italic',

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
+import {HeaderText} from '../../components/HeaderText';
 import {commonStyles} from '../../styles/commonStyles';
-import {MAX_HEADER_FONT_SCALE, sizes} from '../../styles/theme';
+import {sizes} from '../../styles/theme';
 import {BackButton, useIsFirstScreen} from './BackButton';
 
 interface ScreenHeaderProps {
@@ -23,22 +23,11 @@ export function ScreenHeader({
     <View style={[commonStyles.mediaRow, styles.header]}>
       {!isFirstScreen && <BackButton />}
       {leading}
-      <View style={commonStyles.fill}>
-        <AppText
-          role="heading"
-          variant={isFirstScreen ? 'display' : 'title'}
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-          {title}
-        </AppText>
-        {detail !== undefined && (
-          <AppText
-            tone="secondary"
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-            {detail}
-          </AppText>
-        )}
-      </View>
+      <HeaderText
+        title={title}
+        detail={detail}
+        variant={isFirstScreen ? 'display' : 'title'}
+      />
       {trailing}
     </View>
   );
