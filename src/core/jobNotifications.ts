@@ -8,7 +8,7 @@ import {getJobPercent, isJobActive} from './jobProgress';
 
 const UPDATE_INTERVAL_MS = 1000;
 
-export function hasAskedPermission(stores: Stores): boolean {
+function hasAskedPermission(stores: Stores): boolean {
   return stores.settings.findRecord(SETTINGS_ID)?.notifAsked === true;
 }
 

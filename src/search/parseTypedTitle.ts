@@ -21,7 +21,7 @@ const BRACKETED_YEAR = /[([](\d{4})[)\]]?$/;
 const BARE_YEAR = /(?<!\b(?:of|the)|:)\s(\d{4})$/i;
 const TRAILING_SEPARATORS = /[\s,:–-]+$/;
 
-export function isReleaseYear(year: number): boolean {
+function isReleaseYear(year: number): boolean {
   const lastYear = new Date().getFullYear() + MAX_YEARS_AHEAD;
   return year >= FIRST_RELEASE_YEAR && year <= lastYear;
 }

@@ -36,7 +36,7 @@ export async function startModelServer(files) {
   return {address, files, requestedNames, stopServer};
 }
 
-export async function createTemporaryDirectory() {
+async function createTemporaryDirectory() {
   const directory = await mkdtemp(join(tmpdir(), 'cuelight-'));
   onTestFinished(() => rm(directory, {recursive: true}));
   return directory;

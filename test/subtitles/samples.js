@@ -3,7 +3,7 @@ import {buildPreview, getPreviewText} from '../../src/subtitles/preview';
 
 export const BOM = '\ufeff';
 
-export const ASS_HEADER = `[Script Info]
+const ASS_HEADER = `[Script Info]
 ScriptType: v4.00+
 
 [V4+ Styles]
