@@ -1,7 +1,8 @@
+import orderBy from 'lodash/orderBy';
 import pLimit from 'p-limit';
 import uuid from 'react-native-uuid';
 import type {z} from 'zod';
-import {createStore} from 'zustand/vanilla';
+import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {KeyValueStorage} from '../services/Device';
 import {logNonFatalError, StorageError} from '../services/errors';
 import {decodeRecord, encodeRecord} from './recordFormat';
@@ -22,27 +23,25 @@ export interface CollectionOptions<Item> {
  * overwritten. Writes run one at a time and appear in `state` once they succeed.
  */
 export class Collection<Item> {
-  readonly state = createStore<readonly Item[]>(() => []);
+  private decodedState?: StoreApi<readonly Item[]>;
   private readonly keysById = new Map<string, string>();
   private readonly writeQueue = pLimit(1);
 
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly options: CollectionOptions<Item>,
-    storedEntries: readonly [key: string, value: string | null][],
-  ) {
-    const records: Item[] = [];
-    for (const [key, value] of storedEntries) {
-      if (value === null || !key.startsWith(`${options.name}/`)) {
-        continue;
-      }
-      const record = decodeRecord(value, options.schema);
-      if (record && !this.keysById.has(options.getId(record))) {
-        this.keysById.set(options.getId(record), key);
-        records.push(record);
-      }
-    }
-    this.publishRecords(records);
+    private readonly storedEntries: readonly [
+      key: string,
+      value: string | null,
+    ][],
+  ) {}
+
+  /** Decodes on first use, so that start-up does not pay for a large Library or History. */
+  get state(): StoreApi<readonly Item[]> {
+    this.decodedState ??= createStore(() =>
+      this.sortRecords(this.decodeRecords()),
+    );
+    return this.decodedState;
   }
 
   listRecords(): readonly Item[] {
@@ -74,7 +73,7 @@ export class Collection<Item> {
 
   deleteAllRecords(): Promise<void> {
     return this.enqueueWrite(() =>
-      this.removeRecords([...this.keysById.keys()]),
+      this.removeRecords(this.listRecords().map(this.options.getId)),
     );
   }
 
@@ -125,6 +124,7 @@ export class Collection<Item> {
   }
 
   private async removeRecords(ids: readonly string[]): Promise<void> {
+    const records = this.listRecords();
     const keys = ids.flatMap(id => this.keysById.get(id) ?? []);
     if (keys.length === 0) {
       return;
@@ -132,26 +132,29 @@ export class Collection<Item> {
     await this.storage.removeMany(keys);
     ids.forEach(id => this.keysById.delete(id));
     this.publishRecords(
-      this.listRecords().filter(record =>
-        this.keysById.has(this.options.getId(record)),
-      ),
+      records.filter(record => this.keysById.has(this.options.getId(record))),
     );
   }
 
-  private publishRecords(records: Item[]): void {
-    const {getTimestamp} = this.options;
-    if (getTimestamp) {
-      records.sort((left, right) =>
-        compareDescending(getTimestamp(left), getTimestamp(right)),
-      );
+  private decodeRecords(): Item[] {
+    const {schema, getId} = this.options;
+    const records: Item[] = [];
+    for (const [key, value] of this.storedEntries) {
+      const record = value && decodeRecord(value, schema);
+      if (record && !this.keysById.has(getId(record))) {
+        this.keysById.set(getId(record), key);
+        records.push(record);
+      }
     }
-    this.state.setState(records, true);
+    return records;
   }
-}
 
-function compareDescending(left: string, right: string): number {
-  if (left === right) {
-    return 0;
+  private sortRecords(records: Item[]): readonly Item[] {
+    const {getTimestamp} = this.options;
+    return getTimestamp ? orderBy(records, getTimestamp, 'desc') : records;
   }
-  return left > right ? -1 : 1;
+
+  private publishRecords(records: Item[]): void {
+    this.state.setState(this.sortRecords(records), true);
+  }
 }

@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import {z} from 'zod';
 import {CONNECTION_IDS} from '../services/Connections';
 import type {KeyValueStorage} from '../services/Device';
@@ -29,8 +30,11 @@ export async function openStores(storage: KeyValueStorage) {
   const entries = Object.entries(
     await storage.getMany(await storage.getAllKeys()),
   );
+  const entriesByCollection = groupBy(entries, ([key]) =>
+    key.slice(0, key.indexOf('/')),
+  );
   const openCollection = <Item>(options: CollectionOptions<Item>) =>
-    new Collection(storage, options, entries);
+    new Collection(storage, options, entriesByCollection[options.name] ?? []);
 
   return {
     /** Holds only the settings that the viewer changed. */

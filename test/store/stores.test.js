@@ -66,6 +66,13 @@ test('concurrent settings changes are all kept', async () => {
   ]);
 });
 
+test('a record can be deleted before its collection is first read', async () => {
+  await saveRecentTitle(stores, createTitle(1));
+  await (await loadStores()).recents.deleteRecords(['tt1']);
+
+  expect(disk.values.size).toBe(0);
+});
+
 test('a failed write rejects and leaves the records unchanged', async () => {
   stores = await loadStores(() => {
     throw new Error('ENOSPC');
