@@ -1,5 +1,5 @@
 import {useState, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {commonStyles} from '../styles/commonStyles';
 import {Button} from './Button';
 import {
@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
     width: '100%',
     height: '100%',
     // TalkBack skips a view whose opacity is 0.
-    opacity: 0.01,
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
   },
 });
