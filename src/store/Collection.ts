@@ -1,3 +1,4 @@
+import intersection from 'lodash/intersection';
 import orderBy from 'lodash/orderBy';
 import pLimit from 'p-limit';
 import uuid from 'react-native-uuid';
@@ -124,15 +125,17 @@ export class Collection<Item> {
   }
 
   private async removeRecords(ids: readonly string[]): Promise<void> {
-    const records = this.listRecords();
-    const keys = ids.flatMap(id => this.keysById.get(id) ?? []);
+    const {getId} = this.options;
+    const keys = intersection(this.listRecords().map(getId), ids).flatMap(
+      id => this.keysById.get(id) ?? [],
+    );
     if (keys.length === 0) {
       return;
     }
     await this.storage.removeMany(keys);
     ids.forEach(id => this.keysById.delete(id));
     this.publishRecords(
-      records.filter(record => this.keysById.has(this.options.getId(record))),
+      this.listRecords().filter(record => this.keysById.has(getId(record))),
     );
   }
 

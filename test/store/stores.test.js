@@ -73,6 +73,19 @@ test('a record can be deleted before its collection is first read', async () => 
   expect(disk.values.size).toBe(0);
 });
 
+test('a delete keeps the progress that another record makes meanwhile', async () => {
+  const device = createMemoryDevice(disk);
+  const {models} = await openStores(device.storage);
+  for (const lang of ['en-fr', 'en-de']) {
+    await models.putRecord({lang, status: 'downloading', progress: 0});
+  }
+  device.storage.removeMany = async () =>
+    models.patchInMemory('en-fr', {progress: 40});
+  await models.deleteRecords(['en-de']);
+
+  expect(models.listRecords()).toMatchObject([{lang: 'en-fr', progress: 40}]);
+});
+
 test('a failed write rejects and leaves the records unchanged', async () => {
   stores = await loadStores(() => {
     throw new Error('ENOSPC');
