@@ -33,21 +33,20 @@ export class TranslationQueue {
     private readonly library: Library,
   ) {}
 
-  /** Replaces the file's finished jobs. Does nothing if an equal job is active. */
+  /** Replaces a finished job for the same file and target. Does nothing if that job is active. */
   addJob(file: SubtitleFile, pair: LanguagePair): Promise<void> {
     return this.commandQueue(async () => {
       const {jobs} = this.stores;
-      const fileJobs = jobs.listRecords().filter(job => job.fileId === file.id);
-      const isDuplicate = fileJobs.some(
-        job => isJobActive(job) && job.targetLang === pair.targetLang,
-      );
-      if (isDuplicate) {
+      const earlierJobs = jobs
+        .listRecords()
+        .filter(
+          job => job.fileId === file.id && job.targetLang === pair.targetLang,
+        );
+      if (earlierJobs.some(isJobActive)) {
         return;
       }
       const steps = this.getReadyRoute(pair);
-      await jobs.deleteRecords(
-        fileJobs.filter(job => !isJobActive(job)).map(job => job.id),
-      );
+      await jobs.deleteRecords(earlierJobs.map(job => job.id));
       const job: TranslationJob = {
         id: uuid.v4(),
         fileId: file.id,

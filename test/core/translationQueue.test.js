@@ -129,6 +129,19 @@ test.each([
   },
 );
 
+test('a retry keeps the failed job of another target language', async () => {
+  await downloadModel(core, 'en-de');
+  const translate = vi
+    .spyOn(core.services.translator, 'translate')
+    .mockRejectedValue(new Error('Session failed.'));
+  await translateFile(core, file, {sourceLang: 'en', targetLang: 'de'});
+  await translateFile(core, file);
+  translate.mockRestore();
+  await translateFile(core, file);
+
+  expect(listStatuses()).toEqual(['done', 'failed']);
+});
+
 test('the model is released once, when the queue empties', async () => {
   const releaseModel = vi.spyOn(core.services.translator, 'releaseModel');
   const unblockTranslator = await startBlockedJob();
