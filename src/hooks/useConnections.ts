@@ -1,5 +1,4 @@
 import {useMutation} from '@tanstack/react-query';
-import {runWithTimeout} from '../services/abort';
 import type {ConnectionId, VerifyConnection} from '../services/Connections';
 import {SOURCE_IDS} from '../types/subtitle';
 import {queryClient, REMOTE_QUERY_KEY} from './queryClient';
@@ -42,9 +41,7 @@ export function useSaveConnection(
   const {stores} = useCore();
   return useMutation({
     async mutationFn(address: string) {
-      const connection = await runWithTimeout(signal =>
-        verifyConnection(id, address, signal),
-      );
+      const connection = await verifyConnection(id, address);
       await stores.connections.putRecord({id, ...connection});
     },
     onSuccess: resetRemoteQueries,

@@ -10,7 +10,7 @@ export interface VerifiedConnection {
   host: string;
 }
 
-/** Contacts the entered `address`. Rejects with an AppError that names the cause. */
+/** Contacts the entered `address`, with its own timeout. Rejects with an AppError that names the cause. */
 export type VerifyConnection = (
   id: ConnectionId,
   address: string,

@@ -3,7 +3,6 @@ import {createConnectedServices} from '../../../connectors/createConnectedServic
 import {CONNECTION_IDS} from '../../../src/services/Connections';
 import {getUserMessage} from '../../../src/services/errors';
 import type {CreateServices} from '../../../src/services/Services';
-import {runWithTimeout} from '../../../src/services/abort';
 import {openStores} from '../../../src/store/openStores';
 import {browserDevice} from '../device';
 import {fileSystem, readBlob} from '../fileSystem';
@@ -25,9 +24,7 @@ async function prefillConnections(): Promise<void> {
       continue;
     }
     try {
-      const connection = await runWithTimeout(signal =>
-        verifyConnection(id, address, signal),
-      );
+      const connection = await verifyConnection(id, address);
       await connections.putRecord({id, ...connection});
     } catch (error) {
       console.warn(`${variableName}: ${getUserMessage(error)}`);

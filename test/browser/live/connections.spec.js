@@ -29,6 +29,17 @@ test('an address without a manifest is refused with the cause', async ({
   expect(await findSeriousViolations(page)).toEqual([]);
 });
 
+test('an address that never responds is refused as unreachable', async ({
+  app,
+  connectAddon,
+}) => {
+  const {address} = await connectAddon([], {
+    routes: {'/manifest.json': () => {}},
+  });
+  await app.saveConnection('General 1', address);
+  await expect(app.getText('Couldn’t reach that address.')).toBeVisible();
+});
+
 test('Disconnect blocks search again', async ({app, connectAddon}) => {
   await connectAddon(['Title search', 'General 1']);
   await app.openTab('Settings');
