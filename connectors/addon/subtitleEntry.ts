@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {parseLanguage} from '../../src/languages/parseLanguage';
+import {stripExtension} from '../../src/library/fileNames';
 import {
   SUBTITLE_FORMATS,
   type SubtitleFormat,
@@ -30,7 +31,6 @@ type SubtitleDetails = Omit<
 
 const UNNAMED_RELEASE = 'Unnamed release';
 const NAME_AFTER_BRACKETED_PREFIX = /^\[[^\]]*\]\s*(.+)/;
-const FILE_EXTENSION = /(?<=.)\.(srt|vtt|ass|ssa|zip)$/i;
 
 const HEARING_IMPAIRED_TOKEN =
   /(?<!\bnon? )\b(sdh|cc|hearing impaired)\b(?! removed)/i;
@@ -67,11 +67,12 @@ export function getSubtitleDetails(
   fileUrl: string,
 ): SubtitleDetails {
   const names = listNames(entry, fileUrl);
+  const [name = UNNAMED_RELEASE] = names;
   const {language, variant} = parseLanguage(entry.lang ?? '');
   const tokens = [...names, entry.lang].join(',').replace(/[._-]/g, ' ');
   const isHindi = language === 'hi';
   return {
-    release: names[0]?.replace(FILE_EXTENSION, '') ?? UNNAMED_RELEASE,
+    release: stripExtension(name) || name,
     language,
     variant,
     format: guessFormat(names),

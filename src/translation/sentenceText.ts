@@ -1,3 +1,4 @@
+import sum from 'lodash/sum';
 import type {LanguageTag} from '../types/language';
 import {LEADING_ELLIPSIS, TRAILING_ELLIPSIS} from './punctuation';
 import type {Segment} from './segments';
@@ -8,7 +9,6 @@ import {
   measureWidth,
   partitionWords,
   splitWords,
-  sumValues,
 } from './textBreaks';
 
 /** How far a cue boundary may move to reach the end of a clause, as a share of the mean part. */
@@ -57,8 +57,7 @@ function splitProportionally(
   }
   // Punctuation that only mirrors punctuation inside the source parts marks no cue boundary.
   const hasBoundaryPunctuation =
-    countClauseBreaks(translation) >
-    sumValues(sourceParts.map(countClauseBreaks));
+    countClauseBreaks(translation) > sum(sourceParts.map(countClauseBreaks));
   const meanWidth = measureWidth(translation) / sourceParts.length;
   return partitionWords(
     splitWords(translation),

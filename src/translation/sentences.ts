@@ -1,3 +1,4 @@
+import sum from 'lodash/sum';
 import type {DocumentCue} from '../subtitles/document';
 import {
   continuesSentence,
@@ -7,7 +8,6 @@ import {
 import {MAX_SENTENCE_LENGTH} from './punctuation';
 import type {SegmentedCue} from './segmentCue';
 import type {Segment} from './segments';
-import {sumValues} from './textBreaks';
 import {forEachInSlices} from './timeSlices';
 
 /** The part of a sentence that is on one line of one cue. */
@@ -41,7 +41,7 @@ function areCuesContiguous(previous: DocumentCue, next: DocumentCue): boolean {
 
 function isWithinLimits(fragments: Fragment[]): boolean {
   const cueCount = new Set(fragments.map(({cue}) => cue)).size;
-  const length = sumValues(fragments.map(({segment}) => segment.text.length));
+  const length = sum(fragments.map(({segment}) => segment.text.length));
   return cueCount <= MAX_CUES_PER_SENTENCE && length <= MAX_SENTENCE_LENGTH;
 }
 

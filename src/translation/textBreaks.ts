@@ -1,3 +1,5 @@
+import sum from 'lodash/sum';
+
 /** Chinese and Japanese characters and full-width forms. */
 const CJK = String.raw`\u3001-\u30ff\u3400-\u9fff\uff01-\uff60`;
 
@@ -19,10 +21,6 @@ const NO_BREAK_AFTER = /(?:^[-–—]|[«“([¿¡♪♫（「『【《เ-ไ�
 const CLAUSE_END = new RegExp(
   `(?:[.…,:;!?،؟、。，：；！？]["”»]? *|[${UNSPACED}] +)$`,
 );
-
-export function sumValues(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
 
 /** Returns the display width of `text` in columns. A CJK or Hangul character takes two. */
 export function measureWidth(text: string): number {
@@ -88,7 +86,7 @@ export function partitionWords(
     const bonus = CLAUSE_END.test(word) ? clauseTolerance : 0;
     return {column: totalWidth, bonus};
   });
-  const columnsPerWeight = totalWidth / sumValues(weights);
+  const columnsPerWeight = totalWidth / sum(weights);
 
   let partStart = 0;
   let targetColumn = 0;

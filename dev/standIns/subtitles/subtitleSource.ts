@@ -1,6 +1,7 @@
 import {toLanguageRef} from '../../../src/languages/languages';
 import {ServiceError} from '../../../src/services/errors';
 import type {SubtitleSource} from '../../../src/services/SubtitleSource';
+import {formatEpisode} from '../../../src/text/format';
 import {normalizeText} from '../../../src/text/normalizeText';
 import type {SourceId, SubtitleResult} from '../../../src/types/subtitle';
 import {scenarioStore, SLOW_DELAY_MS, type SourceMode} from '../scenario';
@@ -38,8 +39,7 @@ function formatVideoName({title, season, episode}: Video): string {
   const words = normalizeText(/[a-z\d]/i.test(name) ? name : alternativeName)
     .split(' ')
     .map(word => word.charAt(0).toUpperCase() + word.slice(1));
-  const padNumber = (value = 0) => String(value).padStart(2, '0');
-  const episodeCode = `S${padNumber(season)}E${padNumber(episode)}`;
+  const episodeCode = formatEpisode({season, episode});
   return [...words, kind === 'movie' ? year : episodeCode].join('.');
 }
 

@@ -1,3 +1,4 @@
+import {hasLetters} from '../punctuation';
 import type {Translation} from './MarianModel';
 import type {ModelCache} from './ModelCache';
 import type {OpusMtModel} from './modelCatalog';
@@ -29,7 +30,7 @@ export async function verifyModel(
     modelCache.releaseModel(),
   ]);
 
-  if (!output || output.isTruncated || !/\p{L}/u.test(output.text)) {
+  if (!output || output.isTruncated || !hasLetters(output.text)) {
     throw new ModelError(
       'verification_failed',
       `Model "${lang}" translated its sample as ${JSON.stringify(output)}.`,
