@@ -73,14 +73,24 @@ function renderToast({type, text1, isVisible, hide, props}: ToastParams) {
 
 const TOAST_CONFIG = {success: renderToast, error: renderToast};
 
+/** Clips toasts at the tab bar, so that one sliding in does not intercept a press on a tab. */
 export function ToastHost() {
-  const {clearance} = useTabBarLayout();
+  const {bottom, height} = useTabBarLayout();
+  const tabBarInset = bottom + height;
   return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={clearance} />
+    <View style={[StyleSheet.absoluteFill, styles.host, {bottom: tabBarInset}]}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={spacing.md}
+        keyboardOffset={spacing.md - tabBarInset}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  host: {overflow: 'hidden', pointerEvents: 'box-none'},
   toast: {
     width: '90%',
     maxWidth: sizes.maxOverlayWidth,
