@@ -4,7 +4,8 @@ export interface Translator {
   /**
    * Translates one sentence along one RouteStep. `context` is the neighbouring
    * cue. Callers may issue many calls concurrently, so that the implementation
-   * can batch them. Rejects with AppError or AbortError.
+   * can batch them. Resolves to an empty string when the model does not finish
+   * the sentence. Rejects with AppError or AbortError.
    */
   translate(
     text: string,

@@ -60,9 +60,15 @@ describe('decoding', () => {
   });
 
   test('stops a looping row at twice its source length plus ten', async () => {
+    const {runtime, translateText} = await setUpTranslator();
+    await translateText('one loop');
+    // One more step offers the end-of-sentence token.
+    expect(runtime.stepRowCounts).toHaveLength(2 * 3 + 10 + 1);
+  });
+
+  test('discards an output that is truncated at the length limit', async () => {
     const {translateText} = await setUpTranslator();
-    const output = await translateText('one loop');
-    expect(output.split(' ')).toHaveLength(2 * 3 + 10);
+    expect(await translateText('one loop')).toBe('');
   });
 
   test('starts the source with the token of the target language', async () => {

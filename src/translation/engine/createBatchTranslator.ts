@@ -31,8 +31,10 @@ function mergeRepeatedCalls(calls: readonly PendingCall[]): SentenceRequest[] {
   }
   return Array.from(callsByText, ([text, sameTextCalls]) => ({
     text,
-    onTranslated: translation =>
-      sameTextCalls.forEach(call => call.resolve(translation.text)),
+    onTranslated(translation) {
+      const output = translation.isTruncated ? '' : translation.text;
+      sameTextCalls.forEach(call => call.resolve(output));
+    },
   }));
 }
 
