@@ -41,3 +41,10 @@ test('alternates short and long batches', () => {
     [third],
   ]);
 });
+
+test('leaves the partial batch to the shortest items', () => {
+  const [short, medium, long] = [2, 1, 0].map(
+    offset => MAX_BATCH_TOKENS / 2 - offset,
+  );
+  expect(planLengths([short, medium, long])).toEqual([[short], [medium, long]]);
+});

@@ -1,4 +1,7 @@
-/** Limits the padded size of a batch, and so the memory of its attention cache. */
+import clamp from 'lodash/clamp';
+import sortBy from 'lodash/sortBy';
+
+/** Limits the padded size of a batch, and so the memory of its cross-attention cache. */
 export const MAX_BATCH_TOKENS = 512;
 export const MAX_BATCH_ROWS = 64;
 
@@ -19,21 +22,13 @@ export function planBatches<Item>(
   items: readonly Item[],
   getTokenCount: (item: Item) => number,
 ): Item[][] {
-  const sortedItems = [...items].sort(
-    (left, right) => getTokenCount(left) - getTokenCount(right),
-  );
+  const remainingItems = sortBy(items, getTokenCount);
   const batches: Item[][] = [];
-  for (const item of sortedItems) {
-    const batch = batches.at(-1);
-    const maxRows = Math.min(
-      MAX_BATCH_ROWS,
-      MAX_BATCH_TOKENS / getTokenCount(item),
-    );
-    if (batch && batch.length + 1 <= maxRows) {
-      batch.push(item);
-    } else {
-      batches.push([item]);
-    }
+  // Filling from the longest leaves the partial batch to the items that need the fewest steps.
+  while (remainingItems.length > 0) {
+    const paddedLength = getTokenCount(remainingItems.at(-1)!);
+    const rowCount = Math.floor(MAX_BATCH_TOKENS / paddedLength);
+    batches.unshift(remainingItems.splice(-clamp(rowCount, 1, MAX_BATCH_ROWS)));
   }
   return interleaveEnds(batches);
 }
