@@ -122,15 +122,23 @@ class GraphBuilder:
         return self.add_node("Transpose", heads, perm=[0, 2, 1, 3])
 
     def add_attention(
-        self, query: str, key: str, value: str, mask_bias: str = ""
+        self,
+        query: str,
+        key: str,
+        value: str,
+        mask_bias: str = "",
+        is_length_first: bool = False,
     ) -> str:
+        """With `is_length_first`, key and value are [length, batch, head, head_size]."""
+        attributes = {"domain": RUNTIME_DOMAIN, "transBatchB": int(is_length_first)}
         scale = self.head_size**-0.5
         scores = self.add_node(
-            "FusedMatMul", query, key, transB=1, alpha=scale, domain=RUNTIME_DOMAIN
+            "FusedMatMul", query, key, transB=1, alpha=scale, **attributes
         )
         if mask_bias:
             scores = self.add_node("Add", scores, mask_bias)
-        return self.add_node("MatMul", self.add_node("Softmax", scores), value)
+        weights = self.add_node("Softmax", scores)
+        return self.add_node("FusedMatMul", weights, value, **attributes)
 
     def add_attention_output(self, scope: str, hidden: str, heads: str) -> str:
         heads = self.add_node("Transpose", heads, perm=[0, 2, 1, 3])

@@ -44,9 +44,7 @@ def create_encoder(release: MarianRelease) -> ModelProto:
 
 def create_decoder(release: MarianRelease) -> ModelProto:
     builder = create_builder(release)
-    position = builder.add_node(
-        "Shape", "past_key_values.0.decoder.key", start=2, end=3
-    )
+    position = builder.add_node("Shape", "past_key_values.0.decoder.key", end=1)
     embeddings = builder.add_quantized_matrix(builder.weights["Wemb"].T)
     hidden = builder.add_embedding(embeddings, "input_ids", position)
     mask_bias = builder.add_mask_bias("encoder_attention_mask")
@@ -57,18 +55,24 @@ def create_decoder(release: MarianRelease) -> ModelProto:
     output_bias = builder.weights["decoder_ff_logit_out_b"]
     builder.add_quantized_product(hidden, embeddings, output_bias, output="logits")
     add_argmax(builder, "logits", output="next_token_ids")
+    add_self_attention_update(builder, output="self_attention_update")
 
     inputs = [
         declare_integers("input_ids", STEP_SHAPE),
         declare_integers("encoder_attention_mask", SOURCE_SHAPE),
         declare_floats("encoder_hidden_states", [*SOURCE_SHAPE, builder.model_size]),
         helper.make_tensor_value_info("use_cache_branch", TensorProto.BOOL, [1]),
-        *declare_cache(builder, "past_key_values"),
+        *declare_cache(builder, "past_key_values", "decoder"),
+        *declare_cache(builder, "past_key_values", "encoder"),
     ]
     outputs = [
         declare_floats("logits", [*STEP_SHAPE, output_bias.size]),
         declare_integers("next_token_ids", STEP_SHAPE),
-        *declare_cache(builder, "present"),
+        declare_floats(
+            "self_attention_update", ["entry_count", "batch_size", builder.model_size]
+        ),
+        *declare_cache(builder, "present", "decoder"),
+        *declare_cache(builder, "present", "encoder"),
     ]
     return create_model(builder.create_graph("decoder", inputs, outputs))
 
@@ -105,19 +109,37 @@ def add_argmax(builder: GraphBuilder, logits: str, output: str) -> None:
 def add_self_attention(builder: GraphBuilder, index: int, hidden: str) -> str:
     scope = f"decoder_l{index + 1}_self"
     key, value = (
-        builder.add_node(
-            "Concat",
-            f"past_key_values.{index}.decoder.{name}",
-            builder.add_head_projection(scope, suffix, hidden),
-            axis=2,
-            output=f"present.{index}.decoder.{name}",
+        add_cache_step(
+            builder,
+            f"{index}.decoder.{name}",
+            builder.add_linear(scope, suffix, hidden),
         )
         for name, suffix in (("key", "k"), ("value", "v"))
     )
     query = builder.add_head_projection(scope, "q", hidden)
-    return builder.add_attention_output(
-        scope, hidden, builder.add_attention(query, key, value)
+    heads = builder.add_attention(query, key, value, is_length_first=True)
+    return builder.add_attention_output(scope, hidden, heads)
+
+
+def add_cache_step(builder: GraphBuilder, cache_name: str, projection: str) -> str:
+    """Returns the cache with `projection` appended, split into heads."""
+    step_shape = builder.add_integers([1, -1, builder.model_size])
+    step = builder.add_node(
+        "Reshape", projection, step_shape, output=f"step.{cache_name}"
     )
+    past = f"past_key_values.{cache_name}"
+    present = builder.add_node(
+        "Concat", past, step, axis=0, output=f"present.{cache_name}"
+    )
+    head_shape = builder.add_integers([0, 0, builder.head_count, builder.head_size])
+    return builder.add_node("Reshape", present, head_shape)
+
+
+def add_self_attention_update(builder: GraphBuilder, output: str) -> None:
+    """Stacks the keys and values of this step. The app appends them to its own cache
+    and never fetches `present.*.decoder.*`, which only transformers.js needs."""
+    steps = [f"step.{name}" for name in list_cache_names(builder, "decoder")]
+    builder.add_node("Concat", *steps, axis=0, output=output)
 
 
 def add_cross_attention(
@@ -154,20 +176,25 @@ def add_cross_attention(
     return builder.add_attention_output(scope, hidden, node.output[0])
 
 
-def declare_cache(builder: GraphBuilder, prefix: str) -> list[ValueInfoProto]:
+def list_cache_names(builder: GraphBuilder, stack: str) -> list[str]:
     return [
-        declare_floats(
-            f"{prefix}.{index}.{stack}.{name}",
-            [
-                "batch_size",
-                builder.head_count,
-                f"{prefix}_{stack}_length",
-                builder.head_size,
-            ],
-        )
+        f"{index}.{stack}.{name}"
         for index in range(builder.options["dec-depth"])
-        for stack in ("decoder", "encoder")
         for name in ("key", "value")
+    ]
+
+
+def declare_cache(
+    builder: GraphBuilder, prefix: str, stack: str
+) -> list[ValueInfoProto]:
+    length = f"{prefix}_{stack}_length"
+    shapes = {
+        "decoder": [length, "batch_size", builder.model_size],
+        "encoder": ["batch_size", builder.head_count, length, builder.head_size],
+    }
+    return [
+        declare_floats(f"{prefix}.{name}", shapes[stack])
+        for name in list_cache_names(builder, stack)
     ]
 
 

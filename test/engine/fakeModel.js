@@ -85,10 +85,12 @@ function runDecoder(inputs, getNextId) {
       : inputs.encoder_hidden_states,
   );
   const masks = readRows(inputs.encoder_attention_mask);
-  const latestIds = readRows(inputs.input_ids);
-  const histories = readRows(inputs['past_key_values.0.decoder.key']).map(
-    (history, row) => [...history, ...latestIds[row]],
-  );
+  const latestIds = readRows(inputs.input_ids).flat();
+  const pastSteps = readRows(inputs['past_key_values.0.decoder.key']);
+  const histories = latestIds.map((latestId, row) => [
+    ...pastSteps.map(step => step[row]),
+    latestId,
+  ]);
   const nextIds = histories.map(([, ...outputIds], row) => {
     const sourceIds = sources[row].filter((_, column) => masks[row][column]);
     if (
@@ -101,10 +103,14 @@ function runDecoder(inputs, getNextId) {
     return getNextId(sourceIds, outputIds.length);
   });
   const encoderRows = usesCache ? [[]] : sources;
+  const keysAndValues = [...latestIds, ...latestIds];
   return {
     next_token_ids: new Tensor('int64', nextIds, [nextIds.length, 1]),
-    'present.0.decoder.key': createCache(histories),
-    'present.0.decoder.value': createCache(histories),
+    self_attention_update: new Tensor('float32', keysAndValues, [
+      2,
+      latestIds.length,
+      1,
+    ]),
     'present.0.encoder.key': createCache(encoderRows),
     'present.0.encoder.value': createCache(encoderRows),
   };

@@ -2,6 +2,7 @@ import {throwIfAborted} from '../../services/abort';
 import type {RuntimeSession} from '../../services/InferenceRuntime';
 import {DecoderState} from './DecoderState';
 import type {ModelConfig} from './modelFiles';
+import type {SelfAttentionCache} from './SelfAttentionCache';
 import {createIntegerMatrix, getTensor} from './tensors';
 
 const MAX_LENGTH_RATIO = 2;
@@ -11,6 +12,8 @@ export interface Network {
   config: ModelConfig;
   encoder: RuntimeSession;
   decoder: RuntimeSession;
+  /** Shared by all batches, so a network decodes one batch at a time. */
+  selfAttentionCache: SelfAttentionCache;
 }
 
 export interface BatchRow {
@@ -29,7 +32,7 @@ export function getMaxOutputLength(sourceLength: number): number {
 }
 
 async function encodeRows(
-  {config, encoder, decoder}: Network,
+  {config, encoder, decoder, selfAttentionCache}: Network,
   rows: readonly BatchRow[],
 ): Promise<DecoderState> {
   const sourceIds = rows.map(row => row.sourceIds);
@@ -41,7 +44,7 @@ async function encodeRows(
     {input_ids: inputIds, attention_mask: attentionMask},
     ['last_hidden_state'],
   );
-  return new DecoderState(decoder, config, {
+  return new DecoderState(decoder, selfAttentionCache, config, {
     rowCount: rows.length,
     hiddenStates: getTensor(outputs, 'last_hidden_state'),
     attentionMask,

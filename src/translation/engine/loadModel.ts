@@ -15,10 +15,13 @@ import {
   modelConfigSchema,
   TOKENIZER_FILE,
 } from './modelFiles';
+import {SelfAttentionCache} from './SelfAttentionCache';
 
 const SESSION_OPTIONS: InferenceSession.SessionOptions = {
-  // Tensor shapes change at every step, so the arena adds memory and saves no time.
-  enableCpuMemArena: false,
+  // Without the arena, the temporary tensors of each step fragment the heap.
+  enableCpuMemArena: true,
+  // The runtime keeps a pattern for each input shape, and the shapes change at every step.
+  enableMemPattern: false,
 };
 
 /** Loads the downloaded model `lang`. Rejects with ModelError. */
@@ -47,7 +50,11 @@ export async function loadModel(
     );
     decoder = await createSession(DECODER_FILE);
     const encoder = await createSession(ENCODER_FILE);
-    return new MarianModel({config, encoder, decoder}, tokenizer);
+    const selfAttentionCache = new SelfAttentionCache(config);
+    return new MarianModel(
+      {config, encoder, decoder, selfAttentionCache},
+      tokenizer,
+    );
   } catch (error) {
     await decoder?.release();
     throw new ModelError('load_failed', `Loading "${lang}" failed: ${error}`);

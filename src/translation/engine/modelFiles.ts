@@ -24,3 +24,14 @@ export type ModelConfig = z.infer<typeof modelConfigSchema>;
 export function getModelDirectory(lang: string): string {
   return `models/${lang}`;
 }
+
+/** Returns the suffixes of the decoder's cache inputs and outputs for one attention type. */
+export function listCacheNames(
+  config: ModelConfig,
+  stack: 'encoder' | 'decoder',
+): string[] {
+  return Array.from({length: config.decoder_layers}, (_, layer) => [
+    `${layer}.${stack}.key`,
+    `${layer}.${stack}.value`,
+  ]).flat();
+}

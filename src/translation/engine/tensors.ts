@@ -25,10 +25,21 @@ export function getTensor(tensors: NamedTensors, name: string): Tensor {
   return tensor;
 }
 
-/**
- * Returns a tensor whose row `i` is row `sourceIndices[i]` of `tensor`. It
- * overwrites the buffer of `tensor`, so `sourceIndices[i]` must be at least `i`.
- */
+/** Copies row `sourceIndices[i]` of `data` to row `i`. `sourceIndices[i]` must be at least `i`. */
+export function moveRows(
+  data: Float32Array | BigInt64Array,
+  rowSize: number,
+  sourceIndices: readonly number[],
+): void {
+  sourceIndices.forEach((sourceIndex, index) => {
+    if (sourceIndex !== index) {
+      const start = sourceIndex * rowSize;
+      data.copyWithin(index * rowSize, start, start + rowSize);
+    }
+  });
+}
+
+/** Returns a tensor of the rows `sourceIndices`. It applies `moveRows` to the buffer of `tensor`. */
 export function selectRowsInPlace(
   tensor: Tensor,
   sourceIndices: readonly number[],
@@ -36,12 +47,7 @@ export function selectRowsInPlace(
   const data = tensor.data as Float32Array | BigInt64Array;
   const rowDims = tensor.dims.slice(1);
   const rowSize = rowDims.reduce((size, dim) => size * dim, 1);
-  sourceIndices.forEach((sourceIndex, index) => {
-    if (sourceIndex !== index) {
-      const start = sourceIndex * rowSize;
-      data.copyWithin(index * rowSize, start, start + rowSize);
-    }
-  });
+  moveRows(data, rowSize, sourceIndices);
   const rowCount = sourceIndices.length;
   const selectedData = data.subarray(0, rowCount * rowSize);
   return new Tensor(tensor.type, selectedData, [rowCount, ...rowDims]);
