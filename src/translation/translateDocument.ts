@@ -92,16 +92,11 @@ async function translateSentences(
 
   let results = sentences;
   for (const [stepIndex, step] of steps.entries()) {
-    const totalCount = results.length;
-    let doneCount = 0;
     results = await translateStep(results, {
       step,
       translator,
       signal,
-      onSentenceTranslated() {
-        doneCount += 1;
-        reportProgress(stepIndex + doneCount / totalCount);
-      },
+      onProgress: fraction => reportProgress(stepIndex + fraction),
     });
   }
   return results;

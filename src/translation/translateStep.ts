@@ -1,10 +1,11 @@
+import chunk from 'lodash/chunk';
+import sumBy from 'lodash/sumBy';
 import {AbortError, throwIfAborted} from '../services/abort';
 import type {RouteStep} from '../services/ModelStore';
 import type {Translator} from '../services/Translator';
 import {cleanModelOutput} from './modelOutput';
 import type {Sentence} from './sentences';
 import {joinTexts, measureWidth, splitEvenly} from './textBreaks';
-import {forEachInSlices} from './timeSlices';
 
 export type TranslationStep = Pick<RouteStep, 'sourceLang' | 'targetLang'>;
 
@@ -24,11 +25,28 @@ export interface SentenceText extends ModelInput, Translation {
   sentence: Sentence;
 }
 
-interface StepOptions {
+/** The result of one call to the translator. */
+interface Attempt {
+  input: ModelInput;
+  /** Undefined when the output is unusable. */
+  text?: string;
+  /** The inputs to retry after unusable output. */
+  halves: ModelInput[];
+}
+
+interface CallOptions {
   step: TranslationStep;
   translator: Translator;
   signal?: AbortSignal;
-  onSentenceTranslated?(): void;
+}
+
+interface AttemptOptions extends CallOptions {
+  onAttempt(attempt: Attempt): void;
+}
+
+interface StepOptions extends CallOptions {
+  /** `fraction` is the share of characters done. Retries add to the total. */
+  onProgress(fraction: number): void;
 }
 
 /** Holds a whole film, so that the engine can sort and batch all of its sentences. */
@@ -37,11 +55,29 @@ export const MAX_PENDING_CALLS = 4000;
 /** The halves of narrower text are too short to translate on their own. */
 const MIN_RETRY_WIDTH = 40;
 
+/** Returns no halves when `input` cannot be split. */
+function splitInHalf({text, context}: ModelInput): ModelInput[] {
+  const width = measureWidth(text);
+  const halves = splitEvenly(text, 2, width / 4);
+  return width >= MIN_RETRY_WIDTH && halves.length === 2
+    ? halves.map(half => ({text: half.trim(), context}))
+    : [];
+}
+
+function createAttempt(input: ModelInput, output: string): Attempt {
+  const text = cleanModelOutput(output, input.text);
+  return {input, text, halves: text === undefined ? splitInHalf(input) : []};
+}
+
+function sumTextLengths(inputs: readonly ModelInput[]): number {
+  return sumBy(inputs, ({text}) => text.length);
+}
+
 /** Issues all calls in one tick. An abort or the first failure cancels the remaining calls. */
 async function translateConcurrently(
   inputs: readonly ModelInput[],
-  {step, translator, signal, onSentenceTranslated}: StepOptions,
-): Promise<{input: ModelInput; output: string}[]> {
+  {step, translator, signal, onAttempt}: AttemptOptions,
+): Promise<Attempt[]> {
   throwIfAborted(signal);
   const controller = new AbortController();
   const abortCalls = () => controller.abort();
@@ -59,8 +95,9 @@ async function translateConcurrently(
       controller.signal,
     );
     throwIfAborted(controller.signal);
-    onSentenceTranslated?.();
-    return {input, output};
+    const attempt = createAttempt(input, output);
+    onAttempt(attempt);
+    return attempt;
   });
   try {
     return await Promise.race([cancellation, Promise.all(calls)]);
@@ -72,50 +109,31 @@ async function translateConcurrently(
   }
 }
 
-/** Returns no halves when `input` cannot be split. */
-function splitInHalf({text, context}: ModelInput): ModelInput[] {
-  const width = measureWidth(text);
-  const halves = splitEvenly(text, 2, width / 4);
-  return width >= MIN_RETRY_WIDTH && halves.length === 2
-    ? halves.map(half => ({text: half.trim(), context}))
-    : [];
-}
-
 /**
  * Returns the usable translations of `inputs`. Models fail mostly on long input,
  * so unusable output is retried in halves. A half that still fails keeps its text.
  */
 async function translateWithRetries(
   inputs: readonly ModelInput[],
-  options: StepOptions,
+  options: AttemptOptions,
 ): Promise<Map<ModelInput, Translation>> {
   const translations = new Map<ModelInput, Translation>();
-  const retries = new Map<ModelInput, ModelInput[]>();
-  for (let start = 0; start < inputs.length; start += MAX_PENDING_CALLS) {
-    const window = inputs.slice(start, start + MAX_PENDING_CALLS);
-    await forEachInSlices(
-      await translateConcurrently(window, options),
-      ({input, output}) => {
-        const text = cleanModelOutput(output, input.text);
-        if (text === undefined) {
-          retries.set(input, splitInHalf(input));
-        } else {
-          translations.set(input, {text, isComplete: true});
-        }
-      },
-      options.signal,
-    );
-  }
-  if (retries.size === 0) {
+  if (inputs.length === 0) {
     return translations;
   }
 
+  const attempts: Attempt[] = [];
+  for (const window of chunk(inputs, MAX_PENDING_CALLS)) {
+    attempts.push(...(await translateConcurrently(window, options)));
+  }
   const halfTranslations = await translateWithRetries(
-    [...retries.values()].flat(),
-    {...options, onSentenceTranslated: undefined},
+    attempts.flatMap(({halves}) => halves),
+    options,
   );
-  for (const [input, halves] of retries) {
-    if (halves.some(half => halfTranslations.has(half))) {
+  for (const {input, text, halves} of attempts) {
+    if (text !== undefined) {
+      translations.set(input, {text, isComplete: true});
+    } else if (halves.some(half => halfTranslations.has(half))) {
       const texts = halves.map(
         half => halfTranslations.get(half)?.text ?? half.text,
       );
@@ -138,7 +156,16 @@ export async function translateStep(
   inputs: readonly SentenceText[],
   options: StepOptions,
 ): Promise<SentenceText[]> {
-  const translations = await translateWithRetries(inputs, options);
+  let doneLength = 0;
+  let totalLength = sumTextLengths(inputs);
+  const translations = await translateWithRetries(inputs, {
+    ...options,
+    onAttempt({input, halves}) {
+      doneLength += input.text.length;
+      totalLength += sumTextLengths(halves);
+      options.onProgress(doneLength / totalLength);
+    },
+  });
   const results = inputs.flatMap(input => {
     const translation = translations.get(input);
     if (!translation) {

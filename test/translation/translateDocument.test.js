@@ -90,6 +90,33 @@ describe('retries after unusable output', () => {
   });
 });
 
+describe('progress', () => {
+  const longSentence =
+    'If the fog has lifted by noon, we sail for the islands.';
+
+  /** Cues without speech pad the file to 100 cues, so each value is a percentage. */
+  async function listProgress(sentences, translate) {
+    const padding = new Array(100 - sentences.length).fill('♪');
+    const onProgress = vi.fn();
+    await translateSource(createSrt(...sentences, ...padding), {
+      translate,
+      onProgress,
+    });
+    return onProgress.mock.calls.flat();
+  }
+
+  test('advances in proportion to sentence length', async () => {
+    expect(await listProgress(['Wait.', longSentence])).toEqual([8, 99, 100]);
+  });
+
+  test('includes the retried halves of a sentence', async () => {
+    const translate = text => (text === longSentence ? '' : text);
+    expect(await listProgress([longSentence], translate)).toEqual([
+      50, 77, 99, 100,
+    ]);
+  });
+});
+
 describe('scheduling', () => {
   test('issues calls in bounded windows, each in one tick', async () => {
     const batchSizes = [];

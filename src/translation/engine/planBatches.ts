@@ -14,9 +14,10 @@ function interleaveEnds<Item>(items: readonly Item[]): Item[] {
 }
 
 /**
- * Groups items of similar length, which minimises padding. Short and long
- * batches alternate, so the rate of progress predicts the remaining time.
- * The result is deterministic, since int8 output depends on the other rows.
+ * Groups items of similar length, which minimises padding. The median batch is
+ * first, then longer and shorter ones alternate, so the rate of progress predicts
+ * the remaining time. The result is deterministic, since int8 output depends on
+ * the other rows.
  */
 export function planBatches<Item>(
   items: readonly Item[],
@@ -30,5 +31,5 @@ export function planBatches<Item>(
     const rowCount = Math.floor(MAX_BATCH_TOKENS / paddedLength);
     batches.unshift(remainingItems.splice(-clamp(rowCount, 1, MAX_BATCH_ROWS)));
   }
-  return interleaveEnds(batches);
+  return interleaveEnds(batches).reverse();
 }
