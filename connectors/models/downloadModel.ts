@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy';
 import {runWithTimeout, throwIfAborted} from '../../src/services/abort';
 import {AppError, ServiceError, StorageError} from '../../src/services/errors';
 import {
@@ -115,7 +116,7 @@ async function downloadMissingFiles(
     path: `${directory}/${name}`,
     sizeBytes: config.file_sizes[name],
   }));
-  const totalBytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
+  const totalBytes = sumBy(files, file => file.sizeBytes);
 
   let storedBytes = 0;
   for (const file of files) {

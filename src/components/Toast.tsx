@@ -75,8 +75,7 @@ const TOAST_CONFIG = {success: renderToast, error: renderToast};
 
 /** Clips toasts at the tab bar, so that one sliding in does not intercept a press on a tab. */
 export function ToastHost() {
-  const {bottom, height} = useTabBarLayout();
-  const tabBarInset = bottom + height;
+  const {inset: tabBarInset} = useTabBarLayout();
   return (
     <View style={[StyleSheet.absoluteFill, styles.host, {bottom: tabBarInset}]}>
       <Toast

@@ -4,7 +4,10 @@ import {sizes, spacing} from '../styles/theme';
 
 const MIN_REGULAR_HEIGHT = 500;
 
-/** Geometry of the floating tab bar. Content needs `clearance` below it to scroll clear. */
+/**
+ * Geometry of the floating tab bar. `inset` is the distance from its top to the
+ * bottom of the window. Content needs `clearance` below it to scroll clear.
+ */
 export function useTabBarLayout() {
   const insets = useSafeAreaInsets();
   const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
@@ -13,5 +16,6 @@ export function useTabBarLayout() {
     insets.bottom + spacing.xs,
     isCompact ? spacing.sm : spacing.lg,
   );
-  return {isCompact, height, bottom, clearance: bottom + height + spacing.md};
+  const inset = bottom + height;
+  return {isCompact, height, bottom, inset, clearance: inset + spacing.md};
 }
